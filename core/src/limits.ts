@@ -1,0 +1,15 @@
+export const LIMITS = {
+  note: 4_000,
+  longText: 10_000,
+  shortText: 500,
+  lines: 200,
+  /** Amounts stay below this. */
+  amount: 10_000_000,
+  hoursPerLine: 24,
+  taxPercent: 100,
+  signatureChars: 100_000,
+  photos: 20,
+  screenshots: 3,
+  photoBytes: 15 * 1024 * 1024,
+  jsonBytes: 1024 * 1024,
+} as const;

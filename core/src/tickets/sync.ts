@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idSchema, timeSchema } from '../text';
+import type { Ticket } from './schema';
+
+/** The body of `DELETE /tickets/:id`: which version the user saw and deleted. */
+export const deletedVersionSchema = z.object({
+  approvalId: idSchema.nullable().default(null),
+  updatedAt: timeSchema,
+  photoIds: z.array(idSchema).default([]),
+  removedPhotoIds: z.array(idSchema).default([]),
+});
+
+export type DeletedVersion = z.infer<typeof deletedVersionSchema>;
+
+export function deletedVersionOf(ticket: Ticket): DeletedVersion {
+  return {
+    approvalId: ticket.approval?.id ?? null,
+    updatedAt: ticket.updatedAt,
+    photoIds: ticket.photos.map(photo => photo.id),
+    removedPhotoIds: ticket.removedPhotoIds,
+  };
+}
+
+/** One page of `GET /tickets?since=`. */
+export interface TicketChanges {
+  tickets: Ticket[];
+  /** Ids of deleted tickets. */
+  deleted: string[];
+  cursor: number;
+  more: boolean;
+  /** The highest ticket number that the account ever stored, deleted ones too. */
+  highestNumber: number;
+}
