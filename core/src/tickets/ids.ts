@@ -7,7 +7,7 @@ export function idFromBytes(random: Uint8Array): string {
 
 /** Every device that derives an id for the same purpose from the same source gets the same one. */
 export function derivedId(
-  purpose: 'revision' | 'copy',
+  purpose: 'revision' | 'copy' | 'line',
   sourceId: string,
 ): string {
   return v5(`sayslip:${purpose}:${sourceId}`, v5.URL);

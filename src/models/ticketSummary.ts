@@ -1,0 +1,110 @@
+import { imageIdsOf, ticketTotals, type Ticket } from '@sayslip/core';
+
+export type JobDetails = Pick<
+  Ticket,
+  'jobName' | 'customerName' | 'siteAddress' | 'customerPhone'
+>;
+
+/** What the list, search and history need, so that none of them loads a ticket's body. */
+export interface TicketSummary
+  extends
+    JobDetails,
+    Pick<
+      Ticket,
+      | 'id'
+      | 'number'
+      | 'revision'
+      | 'reference'
+      | 'type'
+      | 'status'
+      | 'title'
+      | 'copyOf'
+      | 'createdAt'
+      | 'voidedAt'
+    > {
+  approvedAt: string | null;
+  total: string;
+  /** Null for a draft, which follows Settings. */
+  currency: string | null;
+  imageIds: string[];
+  searchText: string;
+}
+
+// Letters whose mark Unicode doesn't split off.
+const BARRED: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'‘’\ufffc]/g, '')
+    .replace(/[øłđıßæœ]/g, letter => BARRED[letter] ?? letter);
+}
+
+export function summarize(ticket: Ticket): TicketSummary {
+  const {
+    id,
+    number,
+    revision,
+    reference,
+    type,
+    status,
+    title,
+    copyOf,
+    createdAt,
+    voidedAt,
+  } = ticket;
+  const { jobName, customerName, siteAddress, customerPhone } = ticket;
+  return {
+    ...{
+      id,
+      number,
+      revision,
+      reference,
+      type,
+      status,
+      title,
+      copyOf,
+      createdAt,
+      voidedAt,
+    },
+    ...{ jobName, customerName, siteAddress, customerPhone },
+    approvedAt: ticket.approval?.approvedAt ?? null,
+    total: ticketTotals(ticket).total,
+    currency: ticket.business?.currency ?? null,
+    imageIds: imageIdsOf(ticket),
+    searchText: foldForSearch(
+      [jobName, customerName, title, siteAddress].join('\n'),
+    ),
+  };
+}
+
+/** Every word must be in the text, be the ticket's number, or be part of its reference. */
+export function searchMatcher(
+  query: string,
+): (summary: TicketSummary) => boolean {
+  const words = foldForSearch(query)
+    .split(/[\s,]+/)
+    .filter(word => word !== '' && word !== '#')
+    .map(text => ({
+      text,
+      number: /^#?\d+$/.test(text) ? Number(text.replace('#', '')) : null,
+      // A shorter piece would match references by chance.
+      reference: text.length >= 4 ? text.toUpperCase() : null,
+    }));
+  return summary =>
+    words.every(
+      ({ text, number, reference }) =>
+        summary.searchText.includes(text) ||
+        summary.number === number ||
+        (reference !== null && summary.reference.includes(reference)),
+    );
+}

@@ -1,0 +1,89 @@
+import type { PaidTier } from '@sayslip/core';
+import type { Purchase } from '../../device';
+import { verifyReceipt } from '../../services/entitlements';
+import { isFinal, refusalOf } from '../../services/http';
+import type { Thunk } from '../types';
+import { updatePlan } from './plan';
+
+// In the order that Restore reports them when it finds several purchases.
+const VERDICTS = [
+  'granted',
+  'unconfirmed',
+  'otherAccount',
+  'refused',
+  'notLive',
+] as const;
+type Verdict = (typeof VERDICTS)[number];
+
+export type PurchaseOutcome = Verdict | 'pending' | 'cancelled' | 'storeFailed';
+
+const verify =
+  (purchase: Purchase): Thunk<Promise<Verdict>> =>
+  async (dispatch, _getState, { api, devices: { billing } }) => {
+    try {
+      const entitlement = await verifyReceipt(
+        api,
+        billing.store,
+        purchase.receipt,
+      );
+      dispatch(
+        updatePlan({ allowance: entitlement.monthlyAllowance }, entitlement),
+      );
+      // If finishing fails the store hands the purchase over again, and the plan is granted already.
+      await billing.finish(purchase).catch(() => {});
+      return entitlement.tier === 'free' ? 'notLive' : 'granted';
+    } catch (error) {
+      const refusal = refusalOf(error);
+      if (!refusal || !isFinal(refusal)) return 'unconfirmed';
+      return refusal.code === 'receipt_owned' ? 'otherAccount' : 'refused';
+    }
+  };
+
+const verifyAll =
+  (purchases: Purchase[]): Thunk<Promise<Verdict[]>> =>
+  async dispatch => {
+    const verdicts: Verdict[] = [];
+    for (const purchase of purchases)
+      verdicts.push(await dispatch(verify(purchase)));
+    return verdicts;
+  };
+
+/** The store keeps a purchase until it is finished, so one that was paid for is never lost to a crash. */
+export const syncPurchases =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { devices }) => {
+    const verdicts = await dispatch(
+      verifyAll(await devices.billing.heldPurchases()),
+    );
+    if (verdicts.includes('unconfirmed'))
+      throw new Error('A purchase is still unconfirmed');
+  };
+
+const claim =
+  (purchases: Purchase[]): Thunk<Promise<Verdict>> =>
+  async (dispatch, _getState, { lanes }) => {
+    const verdicts = await dispatch(verifyAll(purchases));
+    if (verdicts.includes('unconfirmed')) lanes.purchases.runSoon();
+    return VERDICTS.find(verdict => verdicts.includes(verdict)) ?? 'notLive';
+  };
+
+export const buyTier =
+  (tier: PaidTier): Thunk<Promise<PurchaseOutcome>> =>
+  (dispatch, getState, { devices }) =>
+    devices.billing
+      .purchase(tier, getState().account.user.id)
+      .then<PurchaseOutcome, PurchaseOutcome>(
+        result =>
+          result.status === 'purchased'
+            ? dispatch(claim([result.purchase]))
+            : result.status,
+        () => 'storeFailed',
+      );
+
+export const restorePurchases =
+  (): Thunk<Promise<PurchaseOutcome>> =>
+  (dispatch, _getState, { devices }) =>
+    devices.billing.restore().then<PurchaseOutcome, PurchaseOutcome>(
+      purchases => dispatch(claim(purchases)),
+      () => 'storeFailed',
+    );

@@ -1,0 +1,80 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Ticket } from '@sayslip/core';
+import type { TicketRecord } from '../../models/ticketRecord';
+import type { TicketSummary } from '../../models/ticketSummary';
+
+interface TicketsState {
+  /** Newest first. */
+  summaries: readonly TicketSummary[];
+  olderSummaries: 'loading' | 'loaded' | 'failed';
+  /** The tickets that have been opened. */
+  records: Record<string, TicketRecord>;
+}
+
+interface Changes {
+  summaries: TicketSummary[];
+  tickets?: Ticket[];
+  removedIds?: string[];
+}
+
+const initialState: TicketsState = {
+  summaries: [],
+  olderSummaries: 'loading',
+  records: {},
+};
+
+function newestFirst(a: TicketSummary, b: TicketSummary): number {
+  if (a.createdAt === b.createdAt) return b.revision - a.revision;
+  return a.createdAt < b.createdAt ? 1 : -1;
+}
+
+function merge(
+  list: readonly TicketSummary[],
+  { summaries, removedIds = [] }: Changes,
+): TicketSummary[] {
+  const [only] = summaries;
+  // Typing changes one ticket in place, which needs no pass over years of them.
+  if (only && summaries.length + removedIds.length === 1) {
+    const place = list.findIndex(summary => summary.id === only.id);
+    if (list[place]?.createdAt === only.createdAt)
+      return Object.assign([...list], { [place]: only });
+  }
+  const replaced = new Set([
+    ...removedIds,
+    ...summaries.map(summary => summary.id),
+  ]);
+  return [
+    ...list.filter(summary => !replaced.has(summary.id)),
+    ...summaries,
+  ].sort(newestFirst);
+}
+
+export const ticketsSlice = createSlice({
+  name: 'tickets',
+  initialState,
+  reducers: {
+    ticketsChanged(state, { payload }: PayloadAction<Changes>) {
+      // Immer would visit every summary of a list that isn't frozen yet.
+      (state as TicketsState).summaries = Object.freeze(
+        merge(original(state)!.summaries, payload),
+      );
+      for (const ticket of payload.tickets ?? []) {
+        const record = state.records[ticket.id];
+        if (record) record.ticket = ticket;
+      }
+      for (const id of payload.removedIds ?? []) delete state.records[id];
+    },
+    recordHeld(state, { payload }: PayloadAction<TicketRecord>) {
+      state.records[payload.ticket.id] = payload;
+    },
+    olderSummariesChanged(
+      state,
+      { payload }: PayloadAction<TicketsState['olderSummaries']>,
+    ) {
+      state.olderSummaries = payload;
+    },
+  },
+});
+
+export const { ticketsChanged, recordHeld, olderSummariesChanged } =
+  ticketsSlice.actions;
