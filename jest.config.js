@@ -1,4 +1,10 @@
-const esmOnly = ['uuid', 'jose', 'fastify-type-provider-zod'];
+const esmOnly = [
+  '@peculiar',
+  'asn1js',
+  'uuid',
+  'jose',
+  'fastify-type-provider-zod',
+];
 
 module.exports = {
   testEnvironment: 'node',
