@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { Button } from './buttons';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  around: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: 56,
+  },
+  box: {
+    width: '100%',
+    maxWidth: 420,
+    padding: 20,
+    borderRadius: radius.header,
+    backgroundColor: colors.card,
+  },
+}));
+
+export interface Question {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  /** Without it, the dialog only informs. */
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export function Dialog({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer(confirmed: boolean): void;
+}): ReactElement {
+  const styles = useStyles();
+  const { title, body, confirmLabel, cancelLabel, destructive } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => onAnswer(false)}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.around}
+        bounces={false}
+      >
+        <Stack gap="lg" style={styles.box}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="quiet">{body}</Text>
+          <Row wrap>
+            {cancelLabel !== undefined && (
+              <Button
+                kind="secondary"
+                label={cancelLabel}
+                onPress={() => onAnswer(false)}
+              />
+            )}
+            <Button
+              kind={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+          </Row>
+        </Stack>
+      </ScrollView>
+    </Modal>
+  );
+}
