@@ -12,7 +12,6 @@ export type TicketRoute =
   | 'Detail';
 
 export type Routes = Record<TicketRoute, { id: string }> & {
-  SignIn: undefined;
   Tickets: undefined;
   Settings: undefined;
   /** `noteId` is the ticket whose note is waiting for a draft. */

@@ -1,4 +1,19 @@
-import type { Draft, DraftRequest, Photo, Ticket } from '@sayslip/core';
+import type {
+  Approval,
+  Draft,
+  DraftRequest,
+  Photo,
+  Ticket,
+} from '@sayslip/core';
+
+export interface ApprovalForm extends Pick<
+  Approval,
+  'method' | 'approverName' | 'note'
+> {
+  channel: NonNullable<Approval['channel']>;
+  /** Unset stands for the moment of saving. */
+  approvedAt?: string;
+}
 
 /** Work on a ticket that stays on this phone. */
 export interface LocalWork {
@@ -8,6 +23,8 @@ export interface LocalWork {
   draftRequest: (DraftRequest & { key: string }) | null;
   /** A paid-for draft that is not yet accepted or discarded. */
   aiDraft: Draft | null;
+  /** What has been entered on the Approval screen, since a written reply can take days. */
+  approvalForm: Partial<ApprovalForm>;
   /** Picked for a written reply that is not yet saved. */
   screenshots: Photo[];
 }
@@ -16,6 +33,7 @@ export const NO_LOCAL_WORK: LocalWork = {
   unread: {},
   draftRequest: null,
   aiDraft: null,
+  approvalForm: {},
   screenshots: [],
 };
 

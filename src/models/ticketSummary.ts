@@ -64,19 +64,20 @@ export function summarize(ticket: Ticket): TicketSummary {
   } = ticket;
   const { jobName, customerName, siteAddress, customerPhone } = ticket;
   return {
-    ...{
-      id,
-      number,
-      revision,
-      reference,
-      type,
-      status,
-      title,
-      copyOf,
-      createdAt,
-      voidedAt,
-    },
-    ...{ jobName, customerName, siteAddress, customerPhone },
+    id,
+    number,
+    revision,
+    reference,
+    type,
+    status,
+    title,
+    copyOf,
+    createdAt,
+    voidedAt,
+    jobName,
+    customerName,
+    siteAddress,
+    customerPhone,
     approvedAt: ticket.approval?.approvedAt ?? null,
     total: ticketTotals(ticket).total,
     currency: ticket.business?.currency ?? null,
@@ -107,4 +108,27 @@ export function searchMatcher(
         summary.number === number ||
         (reference !== null && summary.reference.includes(reference)),
     );
+}
+
+const RECENT_JOBS = 6;
+const RECENT_TICKETS = 200;
+
+/** The latest distinct jobs, each with its latest details. */
+export function recentJobs(
+  newestFirst: readonly TicketSummary[],
+  exceptId: string,
+): JobDetails[] {
+  const jobs = new Map<string, JobDetails>();
+  for (const {
+    id,
+    jobName,
+    customerName,
+    siteAddress,
+    customerPhone,
+  } of newestFirst.slice(0, RECENT_TICKETS)) {
+    const key = foldForSearch(`${jobName}\n${customerName}`);
+    if (jobName && id !== exceptId && !jobs.has(key))
+      jobs.set(key, { jobName, customerName, siteAddress, customerPhone });
+  }
+  return [...jobs.values()].slice(0, RECENT_JOBS);
 }

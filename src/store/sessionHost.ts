@@ -22,6 +22,8 @@ export interface SessionHost {
   subscribe(listener: () => void): () => void;
   /** Opens the stored session's data, with no need for a connection. */
   start(): Promise<void>;
+  /** Ends background work, and leaves the user signed in. */
+  stop(): void;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Unsent work stays on the phone for that account. Rejects if it can't be saved first. */
@@ -79,6 +81,9 @@ export function createSessionHost(
       const session = await devices.sessions.load().catch(() => null);
       if (session) await enter(session);
       else setState({ status: 'signedOut' });
+    },
+    stop() {
+      if (state.status === 'signedIn') state.account.close();
     },
     requestCode: email => requestCode(http, email),
     async signIn(email, code) {

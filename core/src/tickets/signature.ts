@@ -12,7 +12,7 @@ export interface SignatureShape {
 
 export const SIGNATURE_PEN_WIDTH = 5;
 const MARGIN = 10;
-// In the pad's own units, where its shorter side is about 600.
+// In the pad's own units: about 3 mm.
 const SHORTEST_STROKE = 30;
 const SVG_PARTS =
   /^<svg [^>]*viewBox="0 0 (\d{1,5}) (\d{1,5})"><path d="(M[\d ML]+)"/;

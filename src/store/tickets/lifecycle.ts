@@ -38,13 +38,14 @@ export const approve =
     const screenshots =
       given.method === 'writtenReply' ? before.local.screenshots : [];
     const approval = {
-      ...{ signatureSvg: null, channel: null, note: '', ...given },
-      ...{
-        id: newId(),
-        approvedAt,
-        recordedAt,
-        utcOffsetMinutes: localUtcOffset(approvedAt),
-      },
+      signatureSvg: null,
+      channel: null,
+      note: '',
+      ...given,
+      id: newId(),
+      approvedAt,
+      recordedAt,
+      utcOffsetMinutes: localUtcOffset(approvedAt),
     };
 
     dispatch(recordHeld(before));

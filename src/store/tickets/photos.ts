@@ -9,6 +9,7 @@ import {
 import { enqueue } from '../sync/outbox';
 import type { RootState, Thunk } from '../types';
 import { editLocalWork, editTicket } from './editing';
+import { forgetUnread } from './typing';
 
 type Adding = Thunk<Promise<ImportProblem | null>>;
 
@@ -50,11 +51,17 @@ export const addLibraryPhotos =
   dispatch =>
     dispatch(pickImages(dispatch(evidenceOf(ticketId))));
 
-export const removePhoto = (ticketId: string, id: string): Thunk =>
-  editTicket(ticketId, ticket => ({
-    photos: ticket.photos.filter(photo => photo.id !== id),
-    removedPhotoIds: [...ticket.removedPhotoIds, id],
-  }));
+export const removePhoto =
+  (ticketId: string, id: string): Thunk =>
+  dispatch => {
+    dispatch(
+      editTicket(ticketId, ticket => ({
+        photos: ticket.photos.filter(photo => photo.id !== id),
+        removedPhotoIds: [...ticket.removedPhotoIds, id],
+      })),
+    );
+    dispatch(forgetUnread(ticketId, key => key.startsWith(id)));
+  };
 
 const screenshotsOf = (state: RootState, ticketId: string): Photo[] =>
   state.tickets.records[ticketId]?.local.screenshots ?? [];
