@@ -25,6 +25,7 @@ export const common = {
     customerName: 'Customer name',
     siteAddress: 'Site address',
     customerPhone: 'Customer phone',
+    reference: 'Reference',
     title: 'Title',
     scope: 'Scope',
     reason: 'Reason',

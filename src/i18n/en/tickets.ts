@@ -52,6 +52,7 @@ export const tickets = {
     showAll: 'Show all tickets',
     olderFailed: 'Older tickets could not be read from this phone.',
     syncNow: 'Sync now',
+    looking: 'Looking for your tickets',
     sync: {
       synced: 'Everything is synced',
       syncing: 'Syncing…',
@@ -64,6 +65,7 @@ export const tickets = {
     saved: 'Saved',
     work: 'The work',
     editNote: 'Edit note',
+    addNote: 'Add note',
     copyNote: 'Copy note into scope',
     add: 'Add',
     addLabor: 'Add labor',
@@ -161,6 +163,7 @@ export const tickets = {
     missingBody:
       'The PDF waits for every image. Connect this phone, and open Sayslip on the device that added them.',
     sharePdf: 'Share PDF',
+    finish: 'All tickets',
     shareFailed: 'The share sheet could not be opened. Try again.',
     text: 'Text customer',
     copy: 'Copy invoice note',
@@ -169,7 +172,6 @@ export const tickets = {
       'This device can’t send texts, so the message was copied. Paste it where you like.',
   },
   detail: {
-    reference: 'Reference',
     approval: 'Approval',
     signature: 'Signature of {{name}}',
     voided: 'This revision is void. Its approval no longer stands.',

@@ -1,0 +1,79 @@
+import {
+  formatMoney,
+  lineTotal,
+  ticketTotals,
+  type Business,
+  type Ticket,
+} from '@sayslip/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Labeled, Rule, Stack, Text } from '../ui';
+import { AmountRow, TotalRows } from './Amounts';
+
+/** What the customer agrees to. It never shows the note. */
+export function TicketTerms({
+  ticket,
+  business,
+}: {
+  ticket: Ticket;
+  business: Business;
+}): ReactElement {
+  const { t } = useTranslation();
+  const money = (amount: string): string =>
+    formatMoney(amount, business.currency);
+  const parties = t(
+    business.businessName ? 'approval.parties' : 'approval.forCustomer',
+    {
+      business: business.businessName,
+      customer: ticket.customerName,
+    },
+  );
+  return (
+    <Card>
+      <Labeled label={parties}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {ticket.title || ticket.jobName}
+        </Text>
+      </Labeled>
+      <Text>{ticket.scope}</Text>
+      {ticket.reason !== '' && <Text>{ticket.reason}</Text>}
+      <Rule />
+      <Stack gap="xs">
+        {(ticket.noCharge
+          ? []
+          : [...ticket.laborLines, ...ticket.materialLines]
+        ).map(line => {
+          const [kind, detail] =
+            'hours' in line
+              ? [
+                  t('ticket.labor'),
+                  t('ticket.laborDetail', {
+                    hours: line.hours,
+                    rate: money(line.rate),
+                  }),
+                ]
+              : [
+                  t('ticket.materials'),
+                  `${`${line.quantity} ${line.unit}`.trim()} × ${money(line.unitPrice)}`,
+                ];
+          return (
+            <AmountRow
+              key={line.id}
+              label={`${line.description || kind}, ${detail}`}
+              amount={money(lineTotal(line))}
+            />
+          );
+        })}
+        <TotalRows
+          totals={ticketTotals(ticket)}
+          taxPercent={ticket.taxPercent}
+          noCharge={ticket.noCharge}
+          currency={business.currency}
+        />
+      </Stack>
+      {ticket.approvalWording !== '' && (
+        <Text variant="strong">{ticket.approvalWording}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  formatMoney,
+  lineTotal,
+  type LaborLine,
+  type MaterialLine,
+} from '@sayslip/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FIELDS, fieldKey, type FieldName } from '../../models/fields';
+import { useAppDispatch } from '../../store/hooks';
+import { removeLine } from '../../store/tickets/lines';
+import { typeInto } from '../../store/tickets/typing';
+import { Cell, LinkButton, Row, Rule, space, Stack, Text } from '../../ui';
+import { CheckedField } from '../CheckedField';
+
+const styles = StyleSheet.create({ foot: { marginVertical: -space.sm } });
+
+interface Props {
+  ticketId: string;
+  line: LaborLine | MaterialLine;
+  place: number;
+  currency: string;
+  unread: Record<string, string>;
+  required: boolean;
+  /** The line was just added, so its first blank takes the keyboard. */
+  fresh: boolean;
+}
+
+export const LineRow = memo(function Line({
+  ticketId,
+  line,
+  place,
+  currency,
+  unread,
+  required,
+  fresh,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isLabor = 'hours' in line;
+  const isPriced = isLabor
+    ? line.hours && line.rate
+    : line.quantity && line.unitPrice;
+  const isBlank = !(isLabor ? line.hours : line.quantity);
+
+  function field(name: FieldName, value: string): ReactElement {
+    const { amount } = FIELDS[name];
+    return (
+      <CheckedField
+        name={name}
+        value={unread[fieldKey(name, line.id)] ?? value}
+        onChangeText={text => dispatch(typeInto(ticketId, name, text, line.id))}
+        required={required && amount !== undefined}
+        currency={amount === 'money' ? currency : undefined}
+        autoFocus={
+          fresh &&
+          (isBlank
+            ? name === 'description'
+            : amount === 'money' && value === '')
+        }
+      />
+    );
+  }
+
+  return (
+    <Stack
+      role="group"
+      aria-label={t(isLabor ? 'editor.laborLine' : 'editor.materialLine', {
+        place,
+      })}
+      gap="sm"
+    >
+      {place > 1 && <Rule />}
+      {field('description', line.description)}
+      {isLabor ? (
+        <Row top wrap>
+          <Cell least={100}>{field('hours', line.hours)}</Cell>
+          <Cell least={100}>{field('rate', line.rate)}</Cell>
+        </Row>
+      ) : (
+        <Row top wrap>
+          <Cell least={72}>{field('quantity', line.quantity)}</Cell>
+          <Cell least={64}>{field('unit', line.unit)}</Cell>
+          <Cell least={110}>{field('unitPrice', line.unitPrice)}</Cell>
+        </Row>
+      )}
+      <Row spread wrap style={styles.foot}>
+        <LinkButton
+          icon="trash-2"
+          color="quiet"
+          label={t('editor.removeLine')}
+          onPress={() => dispatch(removeLine(ticketId, line.id))}
+        />
+        <Text testID="line-total" variant="heading">
+          {isPriced ? formatMoney(lineTotal(line), currency) : '—'}
+        </Text>
+      </Row>
+    </Stack>
+  );
+});
