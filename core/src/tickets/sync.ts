@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timeSchema } from '../text';
-import type { Ticket } from './schema';
+import { ticketFieldsSchema, type Ticket } from './schema';
 
 /** The body of `DELETE /tickets/:id`: which version the user saw and deleted. */
 export const deletedVersionSchema = z.object({
@@ -22,12 +22,15 @@ export function deletedVersionOf(ticket: Ticket): DeletedVersion {
 }
 
 /** One page of `GET /tickets?since=`. */
-export interface TicketChanges {
-  tickets: Ticket[];
+export const ticketChangesSchema = z.object({
+  tickets: z.array(ticketFieldsSchema),
   /** Ids of deleted tickets. */
-  deleted: string[];
-  cursor: number;
-  more: boolean;
+  deleted: z.array(idSchema),
+  /** The next call's `since`. */
+  cursor: z.int(),
+  more: z.boolean(),
   /** The highest ticket number that the account ever stored, deleted ones too. */
-  highestNumber: number;
-}
+  highestNumber: z.int(),
+});
+
+export type TicketChanges = z.infer<typeof ticketChangesSchema>;

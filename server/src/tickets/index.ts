@@ -1,0 +1,2 @@
+export { ticketRoutes } from './routes';
+export type { TicketTables } from './tables';
