@@ -1,0 +1,122 @@
+import {
+  formatDate,
+  formatMoney,
+  lineTotal,
+  ticketTotals,
+  type Approval,
+  type Business,
+  type Ticket,
+} from '@sayslip/core';
+import type { TFunction } from 'i18next';
+
+// What the PDF and the messages have in common. Users' text is joined to
+// translations and never passed through them, where it could be read as syntax.
+
+export type LockedTicket = Ticket & { approval: Approval; business: Business };
+
+export interface PricedLine {
+  description: string;
+  quantity: string;
+  price: string;
+  amount: string;
+}
+
+export interface AmountRow {
+  label: string;
+  amount: string;
+}
+
+export function asLocked(ticket: Ticket): LockedTicket {
+  const { approval, business } = ticket;
+  if (!approval || !business) throw new Error('A draft has no document');
+  return { ...ticket, approval, business };
+}
+
+export function joinFilled(parts: string[], separator: string): string {
+  return parts
+    .map(part => part.trim())
+    .filter(Boolean)
+    .join(separator);
+}
+
+/** "Change order #12 rev 1" */
+export function documentName(ticket: Ticket, t: TFunction): string {
+  const { type, number, revision } = ticket;
+  return `${t(`documents.types.${type}`)} ${t('ticket.number', { number, revision })}`;
+}
+
+export function referenceLine(ticket: Ticket, t: TFunction): string {
+  return `${t('documents.reference')} ${ticket.reference}`;
+}
+
+export function workTitle(ticket: Ticket): string {
+  return ticket.title.trim() || ticket.jobName;
+}
+
+/** Empty unless the ticket is voided. */
+export function voidNotice(ticket: LockedTicket, t: TFunction): string {
+  if (ticket.status !== 'voided') return '';
+  if (!ticket.voidedAt) return t('documents.voided');
+  const date = formatDate(ticket.voidedAt, ticket.approval.utcOffsetMinutes);
+  return t('documents.voidedOn', { date });
+}
+
+export function pricedLines(
+  ticket: Ticket,
+  currency: string,
+  t: TFunction,
+): { labor: PricedLine[]; materials: PricedLine[] } {
+  if (ticket.noCharge) return { labor: [], materials: [] };
+  return {
+    labor: ticket.laborLines.map(line => ({
+      description: line.description.trim() || t('ticket.labor'),
+      quantity: t('documents.hours', { hours: line.hours }),
+      price: formatMoney(line.rate, currency),
+      amount: formatMoney(lineTotal(line), currency),
+    })),
+    materials: ticket.materialLines.map(line => ({
+      description: line.description.trim() || t('ticket.materials'),
+      quantity: joinFilled([line.quantity, line.unit], ' '),
+      price: formatMoney(line.unitPrice, currency),
+      amount: formatMoney(lineTotal(line), currency),
+    })),
+  };
+}
+
+/** Each line as "Old-work box, 3 ea × $4.99" and its amount. */
+export function lineSummaries(
+  ticket: Ticket,
+  currency: string,
+  t: TFunction,
+): AmountRow[] {
+  const { labor, materials } = pricedLines(ticket, currency, t);
+  return [...labor, ...materials].map(line => ({
+    label: `${line.description}, ${line.quantity} × ${line.price}`,
+    amount: line.amount,
+  }));
+}
+
+/** `steps` are the subtotal and the tax, where the ticket has them. */
+export function totalRows(
+  ticket: Ticket,
+  currency: string,
+  t: TFunction,
+): { steps: AmountRow[]; total: AmountRow } {
+  if (ticket.noCharge) {
+    const total = { label: t('ticket.total'), amount: t('ticket.noCharge') };
+    return { steps: [], total };
+  }
+  const { subtotal, tax, total } = ticketTotals(ticket);
+  const percent = ticket.taxPercent;
+  const row = (label: string, amount: string): AmountRow => ({
+    label,
+    amount: formatMoney(amount, currency),
+  });
+  return {
+    steps: [
+      row(t('ticket.subtotal'), subtotal),
+      ...(Number(percent) > 0 ? [row(t('ticket.tax', { percent }), tax)] : []),
+    ],
+    total: row(t('ticket.total'), total),
+  };
+}

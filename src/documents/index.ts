@@ -1,0 +1,3 @@
+export { lineSummaries } from './facts';
+export { approvalRequest, customerMessage, invoiceNote } from './messages';
+export { ticketPrintJob } from './pdf/printJob';
