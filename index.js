@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+/* global __APP_CONFIG__ -- written in by babel.config.js */
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { createDevices } from './native/devices';
+import { views } from './native/views';
 
-AppRegistry.registerComponent(appName, () => App);
+const config = __APP_CONFIG__;
+const devices = createDevices();
+
+function Sayslip() {
+  return <App devices={devices} views={views} config={config} />;
+}
+
+AppRegistry.registerComponent(name, () => Sayslip);
