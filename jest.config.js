@@ -1,4 +1,5 @@
 const esmOnly = [
+  'plist',
   '@peculiar',
   'asn1js',
   'uuid',
