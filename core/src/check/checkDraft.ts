@@ -1,0 +1,28 @@
+import type { Draft, DraftField } from '../drafts';
+import { checkLegal } from './legal';
+import { checkNumbers } from './numbers';
+import { readPassage } from './passage';
+import type { DraftCheck, Finding } from './types';
+
+const FIELDS: DraftField[] = ['title', 'scope', 'reason', 'approvalWording'];
+
+/** Compares a draft with the note that it came from. A faithful draft has no findings. */
+export function checkDraft(note: string, draft: Draft): DraftCheck {
+  const said = readPassage(note);
+  const wrote = FIELDS.map(field => ({ field, ...readPassage(draft[field]) }));
+  const numbers = checkNumbers(said, wrote);
+  return {
+    findings: distinct([...numbers.findings, ...checkLegal(said, wrote)]),
+    kept: numbers.kept.sort((a, b) => a.note.start - b.note.start),
+    prices: numbers.prices,
+  };
+}
+
+/** The numbers of one size or range make one finding. */
+function distinct(findings: Finding[]): Finding[] {
+  const place = ({ kind, note, draft }: Finding): string =>
+    [kind, note?.start, draft?.field, draft?.start].join();
+  return [
+    ...new Map(findings.map(finding => [place(finding), finding])).values(),
+  ];
+}

@@ -1,0 +1,122 @@
+import { LIMITS } from '../../limits';
+import type { Figure } from '../../quantities/figure';
+import { priceSense } from '../../quantities/prices';
+import { thingRun } from '../../quantities/things';
+import { spanOf, textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { dimensionOf } from '../../quantities/units';
+import { isPlace, isPlural } from '../../quantities/wordClasses';
+import { wordSet } from '../../quantities/wordSet';
+import type { LineSuggestion } from '../types';
+import { decimal } from './decimal';
+import { crewOf } from './labor';
+
+const SOLD_BY = wordSet('length area volume weight pack');
+const SIZES_ONLY = wordSet('in mm cm mil mm² mi km');
+const POSITIONS = wordSet(`
+  wide tall high deep long thick apart away higher lower left short back centres centers oc aff
+  times trips visits places spots areas sides rooms bedrooms bathrooms floors stories storeys
+  things ways people kids tenants ones options closer further`);
+const PLACED_BY = wordSet(
+  'a an the at up down over by within every is was than from',
+);
+const NOT_NAMES = wordSet('more extra additional new');
+const NAME_ENDS =
+  /(?:[^e]ed|ly)$|^(?:figure|call|add|run|take|takes|took|make|put|let|scratch|hang|left|right)$/;
+
+/** Things counted or measured out: "three outlets", "50 ft 12/2", "two 4x4 posts". */
+export function materialsIn(
+  note: string,
+  tokens: Tokens,
+  figures: Figure[],
+): LineSuggestion[] {
+  const firm = figures.filter(
+    figure =>
+      !figure.tentative && !figure.retracted && !priceSense(tokens, figure),
+  );
+  const starts = new Map(firm.map(figure => [figure.first, figure]));
+  const lines: LineSuggestion[] = [];
+  let done = 0;
+  for (const figure of firm) {
+    const part = figure.parts.at(-1);
+    if (!part || figure.first < done || !isQuantityOfGoods(tokens, figure))
+      continue;
+    const name = nameAfter(tokens, figure, starts);
+    const named = name.next > name.first;
+    const last = textAt(tokens, name.next - 1);
+    if (
+      named &&
+      (POSITIONS.has(textAt(tokens, name.first)) || POSITIONS.has(last))
+    )
+      continue;
+    if (
+      part.unit
+        ? !named && dimensionOf(part.unit) === 'length'
+        : !named ||
+          (part.value === 1
+            ? isPlace(last)
+            : !isPlural(last) && name.next - name.first < 2)
+    )
+      continue;
+    done = named ? name.next : figure.next;
+    const { start, end } = spanOf(tokens, name);
+    lines.push({
+      kind: 'material',
+      span: spanOf(tokens, { first: figure.first, next: done }),
+      description: named
+        ? note.slice(start, end).replace(/\s+/g, ' ').slice(0, LIMITS.shortText)
+        : '',
+      quantity: decimal(part.value),
+      unit: part.unit ?? 'ea',
+    });
+  }
+  return lines;
+}
+
+function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
+  const { value = 0, unit = null } = figure.parts.at(-1) ?? {};
+  if (figure.kind !== 'amount' && figure.kind !== 'range') return false;
+  if (value < 0.01 || value >= LIMITS.amount - 1 || crewOf(tokens, figure))
+    return false;
+  if (!unit)
+    return (
+      Number.isInteger(value) &&
+      !['a', 'an', 'at'].includes(textAt(tokens, figure.first - 1))
+    );
+  const dimension = dimensionOf(unit) ?? '';
+  if (!SOLD_BY.has(dimension) || SIZES_ONLY.has(unit)) return false;
+  if (dimension === 'pack' || textAt(tokens, figure.next) === 'of') return true;
+  return (
+    !PLACED_BY.has(textAt(tokens, figure.first - 1)) && dimension !== 'weight'
+  );
+}
+
+/** The product's name, with any size in it: "of 1/2 pex", "8 ft rods". */
+function nameAfter(
+  tokens: Tokens,
+  figure: Figure,
+  starts: Map<number, Figure>,
+): Run {
+  let { first } = thingRun(tokens, figure);
+  while (NOT_NAMES.has(textAt(tokens, first))) first++;
+  const size = starts.get(first);
+  const sized =
+    size &&
+    dimensionOf(size.parts.at(-1)?.unit ?? null) !== 'duration' &&
+    ['amount', 'size'].includes(size.kind) &&
+    !crewOf(tokens, size);
+  const words = thingRun(tokens, { first, next: sized ? size.next : first });
+  let next = words.first;
+  const endsInPlural = isPlural(textAt(tokens, words.next - 1));
+  while (
+    next < words.next &&
+    (endsInPlural ||
+      next === words.first ||
+      !NAME_ENDS.test(textAt(tokens, next)))
+  )
+    next++;
+  const label = starts.get(next);
+  return {
+    first,
+    next: label?.kind === 'label' && next > first ? label.next : next,
+  };
+}

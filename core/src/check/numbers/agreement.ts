@@ -1,0 +1,64 @@
+import { MONTH_OF_YEAR } from '../../quantities/dates';
+import { textAt } from '../../quantities/tokens';
+import { dimensionOf } from '../../quantities/units';
+import { isPlural } from '../../quantities/wordClasses';
+import { overlap } from '../terms';
+import type { Mention } from './mentions';
+
+// What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
+const SAID_FOR = new Set(
+  `yd=cu yd,yd=sq yd,mil=mm,mil=mL,mm=mm²,mil=mm²,°=°F,°=°C,lb=psi,square=m²,g=gal,g=gauge,gal=gpf,day=night`
+    .split(',')
+    .flatMap(pair => [pair, pair.split('=').reverse().join('=')]),
+);
+
+export function sameUnit(
+  { part: one }: Mention,
+  { part: other }: Mention,
+): boolean {
+  return (
+    one.unit === other.unit ||
+    (one.unit !== null &&
+      other.unit !== null &&
+      SAID_FOR.has(`${one.unit}=${other.unit}`))
+  );
+}
+
+/** Whether the draft's unit is the note's, or one that the note left unsaid. */
+export function unitsAgree(said: Mention, wrote: Mention): boolean {
+  if (sameUnit(said, wrote)) return true;
+  if (said.part.borrowedUnit || wrote.part.borrowedUnit) return true;
+  if (said.part.unit && wrote.part.unit) return false;
+  const [bare, measured] = said.part.unit ? [wrote, said] : [said, wrote];
+  return !(bare.counts && isExtent(measured));
+}
+
+/** "Forty feet of fence" says how much, where "a 40-foot ladder" says which. */
+function isExtent({ passage, part }: Mention): boolean {
+  const dimension = dimensionOf(part.unit);
+  if (!dimension || dimension === 'pack' || dimension === 'layer') return false;
+  return (
+    dimension === 'duration' ||
+    (textAt(passage.tokens, part.next) === 'of' &&
+      isPlural(textAt(passage.tokens, part.next - 1)))
+  );
+}
+
+/** Whether a second mention of a value says the same thing again. */
+export function restates(one: Mention, other: Mention): boolean {
+  if (!unitsAgree(one, other)) return false;
+  if (one.part.unit && other.part.unit) return sameUnit(one, other);
+  if (
+    overlap(one.thing, other.thing) > 0 &&
+    one.figure.kind === other.figure.kind
+  )
+    return true;
+  if (one.part.unit === MONTH_OF_YEAR || other.part.unit === MONTH_OF_YEAR)
+    return one.figure.parts.length > 1 && other.figure.parts.length > 1;
+  if ((one.figure.kind === 'size') !== (other.figure.kind === 'size'))
+    return false;
+  return (
+    !(one.counts || other.counts) ||
+    (one.figure.kind === other.figure.kind && sameUnit(one, other))
+  );
+}

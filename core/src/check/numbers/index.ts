@@ -1,0 +1,157 @@
+import { SOUNDALIKES } from '../../quantities/numberWords';
+import { spanOf, textAt } from '../../quantities/tokens';
+import { groupBy } from '../lists';
+import {
+  draftSpan,
+  spokenFigures,
+  type DraftPassage,
+  type Passage,
+} from '../passage';
+import type {
+  DraftCheck,
+  DraftSpan,
+  Finding,
+  FindingKind,
+  Kept,
+  Span,
+} from '../types';
+import { compare } from './compare';
+import {
+  isFirm,
+  mentionsIn,
+  type DraftMention,
+  type Mention,
+} from './mentions';
+import { keyOf, type Pair } from './pairing';
+import { chooserFor } from './readings';
+
+export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
+  const likeliestInDraft = draft.flatMap(field =>
+    field.stretches.flatMap(readings => readings[0]),
+  );
+  const figures = spokenFigures(note, chooserFor(likeliestInDraft));
+  const said = mentionsIn(note, figures);
+  const asInNote = chooserFor(figures);
+  const wrote = draft.flatMap(field =>
+    mentionsIn(
+      field,
+      field.stretches
+        .flatMap(asInNote)
+        .filter(
+          figure =>
+            !(
+              figure.tentative &&
+              SOUNDALIKES.has(textAt(field.tokens, figure.first))
+            ),
+        ),
+    ),
+  );
+
+  const isPrice = priceTest(said);
+  const result = compare(
+    said.filter(mention => mention.price?.certainty !== 'plain'),
+    wrote.filter(mention => !isPrice(mention)),
+  );
+  const carried = new Set(result.kept.map(pair => pair.said));
+  const paired = (kind: 'changed' | 'unit' | 'swapped'): Finding[] =>
+    result[kind].map(pair => finding(kind, pair.said, pair.wrote));
+  const faulted = new Set(
+    [
+      ...result.dropped,
+      ...[...result.changed, ...result.unit, ...result.swapped].map(
+        pair => pair.said,
+      ),
+    ].map(mention => mention.figure),
+  );
+  return {
+    findings: [
+      ...wrote.filter(isPrice).map(mention => finding('price', null, mention)),
+      ...paired('swapped'),
+      ...paired('changed'),
+      ...paired('unit'),
+      ...result.dropped.map(mention => finding('dropped', mention, null)),
+      ...result.invented.map(mention => finding('invented', null, mention)),
+    ],
+    kept: keptQuantities(
+      result.kept.filter(pair => !faulted.has(pair.said.figure)),
+    ),
+    prices: said
+      .filter(
+        mention =>
+          mention.price &&
+          isFirm(mention) &&
+          !carried.has(mention) &&
+          mention.part === mention.figure.parts[0],
+      )
+      .map(mention =>
+        spanOf(note.tokens, {
+          first: mention.figure.first,
+          next: mention.price?.next ?? 0,
+        }),
+      ),
+  };
+}
+
+/** A draft's number is a price if it is plainly money, or stands bare where the note named that price. */
+function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
+  const named = new Set(said.filter(mention => mention.price).map(keyOf));
+  const quantities = new Set(
+    said.filter(mention => !mention.price && isFirm(mention)).map(keyOf),
+  );
+  return wrote => {
+    if (wrote.price?.certainty === 'plain') return true;
+    if (!named.has(keyOf(wrote)) || quantities.has(keyOf(wrote))) return false;
+    return (
+      wrote.price !== null ||
+      (wrote.figure.kind === 'amount' &&
+        isFirm(wrote) &&
+        !wrote.part.unit &&
+        wrote.thing.length === 0)
+    );
+  };
+}
+
+function keptQuantities(pairs: Pair[]): Kept[] {
+  const shown = pairs.filter(
+    ({ said, wrote }) =>
+      !said.figure.retracted && (isFirm(said) || isFirm(wrote)),
+  );
+  return [...groupBy(shown, pair => pair.said.figure).values()].flatMap(
+    group => {
+      const places = new Map(
+        group.map(({ wrote }) => [
+          wrote.figure,
+          draftSpan(wrote.passage, wrote.figure),
+        ]),
+      );
+      return group[0]
+        ? [
+            {
+              kind: 'quantity',
+              note: inNote(group[0].said),
+              draft: [...places.values()],
+            },
+          ]
+        : [];
+    },
+  );
+}
+
+function finding(
+  kind: FindingKind,
+  said: Mention | null,
+  wrote: DraftMention | null,
+): Finding {
+  return { kind, note: said && inNote(said), draft: wrote && inDraft(wrote) };
+}
+
+function inNote({ passage, figure }: Mention): Span {
+  return spanOf(passage.tokens, figure);
+}
+
+function inDraft({ passage, figure, price }: DraftMention): DraftSpan {
+  return draftSpan(passage, {
+    first: figure.first,
+    next: price?.next ?? figure.next,
+  });
+}

@@ -1,0 +1,60 @@
+import type { Figure, Part } from '../../quantities/figure';
+import { priceSense, type PriceSense } from '../../quantities/prices';
+import { thingRun } from '../../quantities/things';
+import { textAt } from '../../quantities/tokens';
+import { isPlural } from '../../quantities/wordClasses';
+import { termsIn, type DraftPassage, type Passage } from '../passage';
+import { surroundings, type Context } from './context';
+
+/** One number in a text, with what it is said of. A size or a range has several. */
+export interface Mention<In extends Passage = Passage> {
+  passage: In;
+  figure: Figure;
+  part: Part;
+  price: PriceSense | null;
+  /** The terms that name what is counted or measured. */
+  thing: string[];
+  /** A whole number of things, such as "six anchors". */
+  counts: boolean;
+  context: Context;
+}
+
+export type DraftMention = Mention<DraftPassage>;
+
+export function mentionsIn<In extends Passage>(
+  passage: In,
+  figures: Figure[],
+): Mention<In>[] {
+  const { tokens } = passage;
+  const contextOf = surroundings(passage, figures);
+  return figures.flatMap(figure => {
+    const named = thingRun(tokens, figure);
+    const thing = termsIn(passage, named);
+    const corrected =
+      figure.corrects &&
+      !figure.parts[0]?.unit &&
+      priceSense(tokens, figure.corrects);
+    const price =
+      priceSense(tokens, figure) ??
+      (corrected ? { ...corrected, next: figure.next } : null);
+    const context = contextOf(figure, named);
+    const plural =
+      figure.kind === 'amount' &&
+      named.next > named.first &&
+      isPlural(textAt(tokens, named.next - 1));
+    return figure.parts.map(part => ({
+      passage,
+      figure,
+      part,
+      price,
+      thing,
+      counts: plural && !part.unit && Number.isInteger(part.value),
+      context,
+    }));
+  });
+}
+
+/** Said outright and not taken back. */
+export function isFirm({ figure }: Mention): boolean {
+  return !figure.tentative && !figure.retracted;
+}

@@ -1,0 +1,96 @@
+import { SOUNDALIKES } from '../../quantities/numberWords';
+import { textAt } from '../../quantities/tokens';
+import { groupBy, nearby } from '../lists';
+import { overlap } from '../terms';
+import { sameUnit, unitsAgree } from './agreement';
+import { affinity } from './context';
+import { isFirm, type DraftMention, type Mention } from './mentions';
+import { valueKey } from './readings';
+
+export interface Pair {
+  said: Mention;
+  wrote: DraftMention;
+}
+
+type Scorer = (said: Mention, wrote: DraftMention) => number | null;
+
+/** Pairs mentions one to one, best score first. A null score forbids a pair. */
+export function pairUp(
+  said: Mention[],
+  wrote: DraftMention[],
+  score: Scorer,
+): Pair[] {
+  const candidates: (Pair & { score: number })[] = [];
+  said.forEach((one, index) => {
+    for (const other of nearby(wrote, index / said.length)) {
+      const scored = score(one, other);
+      if (scored !== null)
+        candidates.push({ said: one, wrote: other, score: scored });
+    }
+  });
+  const taken = new Set<Mention>();
+  return candidates
+    .sort((a, b) => b.score - a.score)
+    .filter(
+      pair =>
+        !taken.has(pair.said) &&
+        !taken.has(pair.wrote) &&
+        taken.add(pair.said).add(pair.wrote),
+    );
+}
+
+export function keyOf({ figure, part }: Mention): number {
+  return figure.kind === 'weekday' ? -part.value : valueKey(part.value);
+}
+
+export function pairEqualValues(
+  said: Mention[],
+  wrote: DraftMention[],
+  score: Scorer,
+  key = keyOf,
+): Pair[] {
+  const written = groupBy(wrote, key);
+  return [...groupBy(said, key)].flatMap(([value, group]) =>
+    pairUp(group, written.get(value) ?? [], score),
+  );
+}
+
+/** How well the draft's mention carries the note's, given that their values are equal. */
+export function keeps(said: Mention, wrote: DraftMention): number | null {
+  if (
+    !unitsAgree(said, wrote) ||
+    !plausible(said, wrote) ||
+    !plausible(wrote, said)
+  )
+    return null;
+  return (
+    likeness(said, wrote) +
+    (isFirm(said) && !said.price ? 20 : 0) +
+    (isFirm(wrote) ? 10 : 0)
+  );
+}
+
+/** How alike two mentions are in all but their values. */
+export function likeness(said: Mention, wrote: DraftMention): number {
+  return (
+    (sameUnit(said, wrote) ? (said.part.unit ? 8 : 1) : 0) +
+    (said.figure.kind === wrote.figure.kind
+      ? said.figure.kind === 'amount'
+        ? 2
+        : 6
+      : 0) +
+    (wrote.passage.field === 'scope' ? 0.5 : 0) +
+    Math.min(6, affinity(said.context, wrote.context))
+  );
+}
+
+/** A "to" or a "both" stands for a number only beside the same thing. */
+export function plausible(one: Mention, other: Mention): boolean {
+  if (!one.figure.tentative) return true;
+  if (!SOUNDALIKES.has(textAt(one.passage.tokens, one.figure.first))) {
+    return sameUnit(one, other) || overlap(one.thing, other.thing) > 0;
+  }
+  return one.part.unit
+    ? sameUnit(one, other)
+    : one.thing.length === 0 || affinity(one.context, other.context) >= 2;
+}

@@ -1,0 +1,115 @@
+import { wordSet } from './wordSet';
+
+export interface Token {
+  /** Lower case, without apostrophes or dots inside a word. */
+  text: string;
+  kind: 'digits' | 'word' | 'mark';
+  start: number;
+  end: number;
+  /** What stands between this token and the one before. */
+  gap: 'none' | 'hyphen' | 'space';
+  capital: boolean;
+  /** Written with an abbreviation's dot, as in "6 in." */
+  dotted: boolean;
+}
+
+export type Tokens = readonly Token[];
+
+/** Tokens from `first` up to, but not including, `next`. */
+export interface Run {
+  first: number;
+  next: number;
+}
+
+const DIGITS = [
+  /\d{1,3}(?:[,\u00a0\u2009\u202f]\d{3}| 0\d\d){1,4}(?:\.\d{1,12})?(?!\d)/,
+  /\d{1,3}(?:\.\d{3}){1,4},\d\d?(?!\d)/,
+  /(?<!\d,)\d{1,6},\d\d?(?![\d/]|,\d)/,
+  /\d{1,15}(?:\.\d{1,12})?/,
+  /(?<![\w.)"'])\.\d{1,12}/,
+  /[¼-¾⅐-⅞]/,
+];
+const WORD = [
+  /(?:[apAP]\.[mM]|[oO]\.[cC]|e\.g|i\.e)\b/,
+  /(?:[kcm]?m|ft|yd)[23²³](?![\d/])/,
+  /\p{L}[\p{L}\p{M}]{0,40}(?:'\p{L}{1,8})?/u,
+];
+const either = (patterns: RegExp[]): string =>
+  patterns.map(pattern => pattern.source).join('|');
+const TOKEN = new RegExp(
+  `(${either(DIGITS)})|(${either(WORD)})|''|\\n|[^\\s\\u200b-\\u200f\\ufffc]`,
+  'gu',
+);
+
+const ABBREVIATIONS = wordSet(`
+  sq cu lin ft in yd yds lb lbs oz gal gals qt hr hrs min mins max approx no nos
+  am pm oc eg ie mr mrs ms dr st apt bldg ste rm ea est dia incl excl qty vs
+  jan feb mar apr aug sep sept oct nov dec`);
+
+/** Each character becomes exactly one, so offsets hold. */
+function plainPunctuation(text: string): string {
+  return text
+    .replace(/[’‘′´]/g, "'")
+    .replace(/[“”″]/g, '"')
+    .replace(/[‐‑‒–−]/g, '-')
+    .replace(/[º˚]/g, '°')
+    .replace(/⁄/g, '/')
+    .replace(/×/g, 'x')
+    .replace(/[０-９٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
+}
+
+export function tokenize(original: string): Token[] {
+  const text = plainPunctuation(original);
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(TOKEN)) {
+    const [raw, digits, word] = match;
+    const start = match.index;
+    const last = tokens.at(-1);
+    const touches = last?.end === start;
+    if (raw === '.' && touches && ABBREVIATIONS.has(last.text)) {
+      last.dotted = true;
+      if (!/^( *\n| +[A-Z]|$)/.test(text.slice(start + 1, start + 4))) continue;
+    }
+    const lower = raw.toLowerCase();
+    const token: Token = {
+      text: word ? lower.replace(/['.]/, '') : lower,
+      kind: digits ? 'digits' : word ? 'word' : 'mark',
+      start,
+      end: start + raw.length,
+      gap: touches ? 'none' : 'space',
+      capital: lower !== raw,
+      dotted: false,
+    };
+    if (touches && joinsWords(tokens.at(-2), last, token)) {
+      tokens.pop();
+      token.gap = 'hyphen';
+    }
+    tokens.push(token);
+  }
+  return tokens;
+}
+
+/** The hyphen of "6-inch" or "R-13" only joins. That of "3-4" or "9am-1pm" means "to". */
+function joinsWords(
+  left: Token | undefined,
+  mark: Token,
+  right: Token,
+): boolean {
+  if (mark.text !== '-' || mark.gap !== 'none' || !left) return false;
+  if (right.kind === 'word') return true;
+  return right.kind === 'digits' && left.kind === 'word' && left.gap !== 'none';
+}
+
+export function textAt(tokens: Tokens, index: number): string {
+  return index < 0 ? '' : (tokens[index]?.text ?? '');
+}
+
+export function spanOf(
+  tokens: Tokens,
+  run: Run,
+): { start: number; end: number } {
+  return {
+    start: tokens[run.first]?.start ?? 0,
+    end: tokens[run.next - 1]?.end ?? 0,
+  };
+}
