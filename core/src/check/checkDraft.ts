@@ -1,4 +1,5 @@
 import type { Draft, DraftField } from '../drafts';
+import { checkLimits } from './boundaries/checkLimits';
 import { checkLegal } from './legal';
 import { checkNumbers } from './numbers';
 import { readPassage } from './passage';
@@ -11,9 +12,16 @@ export function checkDraft(note: string, draft: Draft): DraftCheck {
   const said = readPassage(note);
   const wrote = FIELDS.map(field => ({ field, ...readPassage(draft[field]) }));
   const numbers = checkNumbers(said, wrote);
+  const limits = checkLimits(said, wrote);
   return {
-    findings: distinct([...numbers.findings, ...checkLegal(said, wrote)]),
-    kept: numbers.kept.sort((a, b) => a.note.start - b.note.start),
+    findings: distinct([
+      ...numbers.findings,
+      ...limits.findings,
+      ...checkLegal(said, wrote),
+    ]),
+    kept: [...numbers.kept, ...limits.kept].sort(
+      (a, b) => a.note.start - b.note.start,
+    ),
     prices: numbers.prices,
   };
 }

@@ -1,5 +1,6 @@
 import { SOUNDALIKES } from '../../quantities/numberWords';
 import { spanOf, textAt } from '../../quantities/tokens';
+import { checkCaps } from '../boundaries/checkCaps';
 import { groupBy } from '../lists';
 import {
   draftSpan,
@@ -63,6 +64,10 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
       ),
     ].map(mention => mention.figure),
   );
+  const carriedWhole = result.kept.filter(
+    pair => !faulted.has(pair.said.figure),
+  );
+  const caps = checkCaps(carriedWhole);
   return {
     findings: [
       ...wrote.filter(isPrice).map(mention => finding('price', null, mention)),
@@ -71,10 +76,9 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
       ...paired('unit'),
       ...result.dropped.map(mention => finding('dropped', mention, null)),
       ...result.invented.map(mention => finding('invented', null, mention)),
+      ...caps.findings,
     ],
-    kept: keptQuantities(
-      result.kept.filter(pair => !faulted.has(pair.said.figure)),
-    ),
+    kept: [...keptQuantities(carriedWhole), ...caps.kept],
     prices: said
       .filter(
         mention =>

@@ -92,5 +92,7 @@ export function plausible(one: Mention, other: Mention): boolean {
   }
   return one.part.unit
     ? sameUnit(one, other)
-    : one.thing.length === 0 || affinity(one.context, other.context) >= 2;
+    : overlap(one.thing, other.thing) > 0 ||
+        (one.thing.length === 0 &&
+          (!other.part.unit || other.figure.kind === 'time'));
 }

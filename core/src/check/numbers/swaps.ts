@@ -30,6 +30,23 @@ function traded(one: Pair, other: Pair): boolean {
   if (keyOf(one.said) === keyOf(other.said)) return false;
   if (!unitsAgree(one.said, other.wrote) || !unitsAgree(other.said, one.wrote))
     return false;
+  if (
+    !unitsAgree(one.said, one.wrote) !== !unitsAgree(other.said, other.wrote) &&
+    !(sameUnit(one.said, other.wrote) && sameUnit(other.said, one.wrote))
+  )
+    return false;
+  if (
+    sameUnit(one.said, one.wrote) &&
+    one.said.part.unit &&
+    !sameUnit(one.said, other.wrote) &&
+    other.wrote.part.unit
+  )
+    return false;
+  if (
+    (one.wrote.figure.kind === 'time') !==
+    (other.wrote.figure.kind === 'time')
+  )
+    return false;
   const there = fit(one.said, other.wrote);
   const back = fit(other.said, one.wrote);
   return (
