@@ -1,39 +1,63 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { LIMITS, SERVER_TIME_HEADER } from '@sayslip/core';
-import fastify from 'fastify';
+import { DRAFT_DEADLINE_MS, LIMITS, SERVER_TIME_HEADER } from '@sayslip/core';
+import fastify, { type FastifyReply } from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/routes';
 import { requireSignIn, signInRoutes, signOutRoute } from './auth/routes';
 import type { Deps } from './deps';
+import { draftRoutes } from './drafts/routes';
+import {
+  createEntitlements,
+  entitlementRoutes,
+  storeNotificationRoutes,
+} from './entitlements';
 import { replyWithError } from './http/errorReplies';
 import { ApiError } from './http/errors';
 import { loggerOptions, type LogOptions } from './http/logging';
 import { serviceRoutes } from './http/serviceRoutes';
 import type { App } from './http/types';
+import { photoRoutes } from './photos';
+import { ticketRoutes } from './tickets';
 import { MINUTE } from './time';
 
 export interface AppOptions {
   log?: LogOptions;
   /** Addresses or ranges of the proxies whose X-Forwarded-For is believed. */
   trustProxy?: string;
+  draftDeadlineMs?: number;
 }
 
 /** The whole API, not yet listening. */
 export async function buildApp(
   deps: Deps,
-  { log = { level: 'error' }, trustProxy }: AppOptions = {},
+  {
+    log = { level: 'error' },
+    trustProxy,
+    draftDeadlineMs = DRAFT_DEADLINE_MS.server,
+  }: AppOptions = {},
 ): Promise<App> {
+  let closing = false;
+  function stamped(reply: FastifyReply): FastifyReply {
+    // A connection kept alive would hold up the shutdown.
+    if (closing) reply.header('connection', 'close');
+    return reply.header(SERVER_TIME_HEADER, deps.now().getTime());
+  }
+
   const app: App = fastify({
     logger: loggerOptions(log),
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest photo on a weak signal.
     requestTimeout: 10 * MINUTE,
-    frameworkErrors: replyWithError,
+    return503OnClosing: false,
+    // These are refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      replyWithError(error, request, stamped(reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -44,8 +68,11 @@ export async function buildApp(
     throw new ApiError(404, 'not_found', 'There is no such route.');
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, deps.now().getTime());
+    stamped(reply);
     done();
+  });
+  app.addHook('preClose', async () => {
+    closing = true;
   });
 
   await app.register(helmet);
@@ -60,11 +87,18 @@ export async function buildApp(
     transform: jsonSchemaTransform,
   });
 
+  const entitlements = createEntitlements({ ...deps, log: app.log });
   serviceRoutes(app, deps);
   signInRoutes(app, deps);
+  storeNotificationRoutes(app, entitlements);
   await app.register(async (signedIn: App) => {
     requireSignIn(signedIn, deps);
     signOutRoute(signedIn, deps);
+    accountRoutes(signedIn, deps, entitlements);
+    draftRoutes(signedIn, { ...deps, entitlements, draftDeadlineMs });
+    entitlementRoutes(signedIn, entitlements);
+    ticketRoutes(signedIn, deps);
+    photoRoutes(signedIn, deps);
   });
   return app;
 }

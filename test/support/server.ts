@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Session } from '@sayslip/core';
+import { createStandInModel } from '../../dev/server/model';
+import { createPhotoFolder } from '../../server/adapters/photoFolder';
 import { buildApp, type AppOptions } from '../../server/src/app';
 import type { Mail } from '../../server/src/auth/mailer';
 import { startSession } from '../../server/src/auth/sessions';
 import { connect } from '../../server/src/db/connection';
 import { migrate } from '../../server/src/db/migrate';
-import type { Tables } from '../../server/src/db/tables';
 import type { Deps } from '../../server/src/deps';
 import type { App } from '../../server/src/http/types';
 import { createTestDatabase } from './database';
@@ -53,14 +57,16 @@ export async function startTestServer({
   extend,
   log,
   trustProxy,
+  draftDeadlineMs,
   ...overrides
 }: TestServerOptions = {}) {
   const database = databaseUrl
     ? { url: databaseUrl, drop: async () => {} }
     : await createTestDatabase();
+  const photoDir = await mkdtemp(join(tmpdir(), 'sayslip-photos-'));
   const mails: Mail[] = [];
   const deps: Deps = {
-    ...connect<Tables>(database.url),
+    ...connect(database.url),
     now: clock.now,
     authSecret: TEST_AUTH_SECRET,
     mailer: {
@@ -68,14 +74,13 @@ export async function startTestServer({
         mails.push(mail);
       },
     },
-    model: {
-      provider: 'Test model',
-      complete: () => Promise.reject(new Error('This test has no model.')),
-    },
+    model: createStandInModel(),
+    stores: {},
+    photos: createPhotoFolder(photoDir),
     ...overrides,
   };
   await migrate(deps.db);
-  const app = await buildApp(deps, { log, trustProxy });
+  const app = await buildApp(deps, { log, trustProxy, draftDeadlineMs });
   await extend?.(app, deps);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
@@ -103,12 +108,14 @@ export async function startTestServer({
     db: deps.db,
     clock,
     mails,
+    photoDir,
     call: clientOf(url),
     signIn,
     async close() {
       await app.close();
       await deps.pool.end();
       await database.drop();
+      await rm(photoDir, { recursive: true });
     },
   };
 }

@@ -14,4 +14,6 @@ export interface AccountTables {
     profile: JSONColumnType<Profile>;
     logo_id: GeneratedAlways<string | null>;
   };
+  /** Deleted accounts whose photo files are not yet all gone. */
+  photo_removals: { user_id: string };
 }

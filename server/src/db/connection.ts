@@ -1,17 +1,15 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import type { Database } from './tables';
 
-export interface Connection<Tables> {
-  db: Kysely<Tables>;
+export interface Connection {
+  db: Database;
   /** The pool behind `db`, for named prepared statements, which Kysely lacks. */
   pool: pg.Pool;
 }
 
 /** End it with `pool.end()`. */
-export function connect<Tables>(
-  databaseUrl: string,
-  poolSize = 10,
-): Connection<Tables> {
+export function connect(databaseUrl: string, poolSize = 10): Connection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,

@@ -1,6 +1,7 @@
 import { LIMITS } from '@sayslip/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from './errors';
+import pg from 'pg';
+import { ApiError, unauthorized } from './errors';
 
 const CAUSES_NAMED = 5;
 
@@ -19,6 +20,13 @@ function asApiError(error: FastifyError): ApiError | null {
   }
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);
+  }
+  // The account was deleted while this request was under way.
+  if (
+    error instanceof pg.DatabaseError &&
+    error.constraint?.endsWith('_user_id_fkey')
+  ) {
+    return unauthorized();
   }
   return null;
 }

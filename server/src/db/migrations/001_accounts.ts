@@ -15,6 +15,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       logo_id uuid generated always as ((profile ->> 'logoId')::uuid) stored
     );
 
+    create table photo_removals (user_id uuid primary key);
+
     create table sign_in_codes (
       auth_subject text primary key,
       code_hash text not null,
