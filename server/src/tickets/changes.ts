@@ -22,7 +22,6 @@ export async function changesSince(
 ): Promise<string> {
   const { rows } = await pool.query<Row>({
     name: 'ticket changes',
-    // A phone is ahead of the count only if the database was restored, and then starts over.
     text: `
       select last_change as "lastChange", highest_number as "highestNumber",
         id, change, case when not deleted then body::text end as json
@@ -30,8 +29,7 @@ export async function changesSince(
         select id, change, deleted, body,
           sum(bytes) over (order by change) - bytes as bytes_before
         from tickets
-        where user_id = $1
-          and change > case when $2::bigint > last_change then 0 else $2 end
+        where user_id = $1 and change > $2::bigint
         order by change
         limit ${PAGE_ROWS}
       ) page on bytes_before < ${PAGE_BYTES}
