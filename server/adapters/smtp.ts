@@ -6,6 +6,13 @@ import { SECOND } from '../src/time';
 const TIMEOUT = 8 * SECOND;
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 
+/** A code never crosses a network in the clear, unless the address says `?requireTLS=false`. */
+export function requiresTls(url: string): boolean {
+  const { hostname, searchParams } = new URL(url);
+  const stated = searchParams.get('requireTLS');
+  return stated ? stated !== 'false' : !THIS_MACHINE.includes(hostname);
+}
+
 export function createSmtpMailer({
   url,
   from,
@@ -15,7 +22,7 @@ export function createSmtpMailer({
 }): Mailer {
   const transport = createTransport({
     url,
-    requireTLS: !THIS_MACHINE.includes(new URL(url).hostname),
+    requireTLS: requiresTls(url),
     dnsTimeout: TIMEOUT,
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { Pool } from 'pg';
 import {
   createDatabaseIfMissing,
   localDatabaseUrl,
@@ -24,4 +25,12 @@ export async function createTestDatabase(): Promise<TestDatabase> {
       );
     },
   };
+}
+
+/** Every row of every table, as text to search. */
+export async function everyRow(pool: Pool): Promise<string> {
+  const { rows } = await pool.query(
+    "select schema_to_xml('public', false, false, '') as xml",
+  );
+  return rows[0].xml;
 }

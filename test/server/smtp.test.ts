@@ -1,0 +1,51 @@
+import { createSmtpMailer, requiresTls } from '../../server/adapters/smtp';
+import { startScriptedSmtp } from '../support/scriptedSmtp';
+
+const MAIL = {
+  to: 'pat@example.com',
+  subject: 'Your code',
+  text: 'It is 123456',
+};
+let smtp;
+
+afterEach(() => smtp.close());
+
+const sendTo = url =>
+  createSmtpMailer({ url, from: 'Sayslip <codes@example.com>' }).send(MAIL);
+
+test('delivers a mail, with the login in the address', async () => {
+  smtp = await startScriptedSmtp({
+    authOptional: false,
+    onAuth: ({ username, password }, _session, done) =>
+      done(null, { user: `${username} ${password}` }),
+  });
+  await sendTo(`smtp://me%40example.com:p%2Fss@127.0.0.1:${smtp.port}`);
+  expect(smtp.received).toMatchObject([
+    { to: [MAIL.to], user: 'me@example.com p/ss' },
+  ]);
+  expect(smtp.received[0].raw.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      'From: Sayslip <codes@example.com>',
+      'Subject: Your code',
+      MAIL.text,
+    ]),
+  );
+});
+
+test("a refusal rejects with its status, and without the server's words", async () => {
+  smtp = await startScriptedSmtp({
+    onRcptTo: ({ address }, _session, done) =>
+      done(new Error(`No mailbox ${address}`)),
+  });
+  await expect(sendTo(smtp.url)).rejects.toThrow(
+    /^SMTP failed: EENVELOPE 550$/,
+  );
+});
+
+test('nothing is sent to a server that lacks TLS, where TLS is required', async () => {
+  smtp = await startScriptedSmtp();
+  await expect(sendTo(`${smtp.url}?requireTLS=true`)).rejects.toThrow('ETLS');
+  expect(smtp.received).toEqual([]);
+  expect(requiresTls('smtp://mail.example.com')).toBe(true);
+  expect(requiresTls('smtp://mail.example.com?requireTLS=false')).toBe(false);
+});
