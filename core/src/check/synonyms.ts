@@ -15,4 +15,5 @@ export const SYNONYMS = `
   remove|demo|demolition|removal haul|disposal|dispose repair|fix paint|repaint caulk|recaulk
   read|reads|measure|test temperature|temp condenser|cond concrete|conc window|win
   stair|stairway|staircase|stairwell|step garage|gar electrical|electric|electrician|sparky|elec
-  plumbing|plumber circuit|ckt|cct insulation|insulate|insul dry|dries|cure`;
+  plumbing|plumber circuit|ckt|cct insulation|insulate|insul dry|dries|cure journeyman|jman transformer|xfmr
+  service|svc dumpster|skip|bin`;

@@ -1,7 +1,7 @@
 import { readCardinal, type Cardinal } from './cardinals';
 import { chain } from './chains';
 import { figureOf, type Figure, type Reading, type Readings } from './figure';
-import { isDoubtful } from './lookalikes';
+import { isContactDetail, isDoubtful } from './lookalikes';
 import { measure } from './measures';
 import { readHalves, readNumber } from './numbers';
 import { SMALL, TENS } from './numberWords';
@@ -13,7 +13,7 @@ import { wordSet } from './wordSet';
 
 const LABELS = wordSet(`
   # number unit apartment apt flat suite ste room rm building bldg block lot plot zone level
-  type code schedule sch class grade cat category phase stage model size circuit bay`);
+  type code schedule sch class grade cat category phase stage model size circuit ckt bay merv`);
 
 /** A number with all that belongs to it, and the other ways that it could be meant. */
 export function readAmounts(tokens: Tokens, first: number): Readings | null {
@@ -26,8 +26,10 @@ export function readAmounts(tokens: Tokens, first: number): Readings | null {
     asTime(whole),
     asThousands(whole),
     asPair(tokens, whole),
+    asPieces(whole),
   ].flatMap(other => (other ? [[other]] : []));
-  if (split && halves && countsSizedThings(tokens, whole))
+  const pitch = /^(pitch|slope)$/.test(textAt(tokens, whole.next));
+  if (split && halves && (pitch || countsSizedThings(tokens, whole)))
     return [split, [whole]];
   const thousands =
     whole.parts[0] && whole.parts[0].value < 1000 && asThousands(whole);
@@ -41,6 +43,7 @@ function build(tokens: Tokens, first: number, number: Cardinal): Figure {
   const letter = tokens[number.next];
   const lettered = letter?.gap === 'none' && /^[a-rt-w]$/.test(letter.text);
   const figure = chain(tokens, part);
+  if (isContactDetail(tokens, figure)) return { ...figure, tentative: true };
   if (figure.kind !== 'amount') return figure;
   if (lettered && (!part.unit || isLabelled(tokens, first))) {
     return figureOf('label', [
@@ -142,4 +145,12 @@ function asPair(tokens: Tokens, { first, next }: Figure): Figure | null {
   return month && day && month.value <= 31 && day.value <= 31
     ? figureOf('date', [month, day])
     : null;
+}
+
+/** 6' 8" is said "six eight". */
+function asPieces(figure: Figure): Figure | null {
+  const parts = figure.parts.flatMap(
+    part => part.pieces?.filter(piece => piece.value > 0) ?? part,
+  );
+  return parts.length > figure.parts.length ? { ...figure, parts } : null;
 }

@@ -1,4 +1,4 @@
-import { SCALES, SMALL, TENS } from './numberWords';
+import { DENOMINATORS, SCALES, SMALL, TENS } from './numberWords';
 import { textAt, type Tokens } from './tokens';
 
 export interface Cardinal {
@@ -38,7 +38,11 @@ function readMultiplier(tokens: Tokens, at: number): Cardinal | null {
   if (isScale(word)) return { value: 1, next: at };
   if (word === 'a' && isScale(textAt(tokens, at + 1)))
     return { value: 1, next: at + 1 };
-  return readPlain(tokens, at);
+  const bareDecimal =
+    word === 'point' &&
+    !/^(the|that|this|a|one|some)$/.test(textAt(tokens, at - 1)) &&
+    (isOh(tokens, at + 1) || readBelowHundred(tokens, at + 1));
+  return bareDecimal ? { value: 0, next: at } : readPlain(tokens, at);
 }
 
 function readPlain(tokens: Tokens, at: number): Cardinal | null {
@@ -76,7 +80,8 @@ function withRest(
   return rest &&
     rest.value > 0 &&
     rest.value < head.value &&
-    !isScale(textAt(tokens, rest.next))
+    !isScale(textAt(tokens, rest.next)) &&
+    !DENOMINATORS.has(textAt(tokens, rest.next))
     ? { value: head.value + rest.value, next: rest.next }
     : head;
 }

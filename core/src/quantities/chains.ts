@@ -73,8 +73,13 @@ function readSpokenSide(tokens: Tokens, at: number): Cardinal | null {
     : null;
 }
 
-/** The second half of a cable's name: "twelve two", "14-3". */
+/** The second half of a cable's name: "twelve two", "14-3", "four aught". */
 function readConductors(tokens: Tokens, gauge: Part): Part | null {
+  if (
+    /^[ao]ught$/.test(textAt(tokens, gauge.next)) &&
+    textAt(tokens, gauge.next + 1) !== 'to'
+  )
+    return { value: 0, unit: null, first: gauge.next, next: gauge.next + 1 };
   if (gauge.unit || ![6, 8, 10, 12, 14, 16, 18].includes(gauge.value))
     return null;
   const at = textAt(tokens, gauge.next) === '-' ? gauge.next + 1 : gauge.next;

@@ -2,12 +2,14 @@ import type { Figure } from './figure';
 import { phraseTable } from './phrases';
 import { thingOf } from './things';
 import { textAt, type Tokens } from './tokens';
+import { isPlural } from './wordClasses';
 
 const CUES = phraseTable({
   sure: `no wait|sorry|actually|no, wait|actually|sorry no, scratch|strike|scrap|cancel|forget that,
          make that|it, i mean|meant|lied, correction, hang|hold on, my bad|mistake, or rather,
          tell a lie, take that back, better say|make, lets say|do|make`,
-  hesitant: 'no|nope|nah|sorry|wait|actually|oops|rather|well|er|erm, call it',
+  hesitant:
+    'no|nope|nah|sorry|wait|actually|oops|rather|well|er|erm|eh|uh|um|hmm, call it',
 });
 const FILLER =
   /^(um|uh|oh|its|it|is|was|thats|theres|a|an|the|more|like|about|say|just|only|at|on|make|that|ok|okay)$/;
@@ -27,12 +29,20 @@ export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
     const alike = candidates.find(
       left => right.first - left.next < 16 && resembles(tokens, left, right),
     );
+    const unfinished =
+      !unitOf(previous) &&
+      previous.kind === right.kind &&
+      cue === 'tight' &&
+      onlyFiller(tokens, previous.next, previous.next + 1) &&
+      Number.isInteger(previous.parts[0]?.value);
     const wrong =
       cue === 'loose'
         ? alike === previous
           ? alike
           : null
-        : (alike ?? previous);
+        : unfinished
+          ? previous
+          : (alike ?? previous);
     if (!wrong || sameValues(wrong, right)) return;
     retracted.add(wrong);
     inherited.set(right, wrong);
@@ -40,7 +50,14 @@ export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
   return figures.map(figure => {
     if (retracted.has(figure)) return { ...figure, retracted: true };
     const wrong = inherited.get(figure);
-    return wrong ? { ...figure, corrects: wrong } : figure;
+    if (!wrong) return figure;
+    // "Twenty feet, no, thirty" is still in feet.
+    const unit = thingOf(tokens, figure).some(isPlural) ? null : unitOf(wrong);
+    return {
+      ...figure,
+      corrects: wrong,
+      parts: figure.parts.map(part => ({ ...part, unit: part.unit ?? unit })),
+    };
   });
 }
 
@@ -56,7 +73,11 @@ function cueBetween(
     const cue = CUES.at(tokens, at);
     if (!cue || tokens[at]?.dotted || right.first - cue.next > FARTHEST_AFTER)
       continue;
-    if (cue.tag === 'sure') return 'tight';
+    const restarts =
+      onlyFiller(tokens, left.next, at) &&
+      textAt(tokens, right.first - 1) === textAt(tokens, left.first - 1) &&
+      right.first - cue.next <= 4;
+    if (cue.tag === 'sure' || restarts) return 'tight';
     const leadsStraightOn = onlyFiller(tokens, cue.next, right.first);
     if (
       leadsStraightOn &&

@@ -16,6 +16,8 @@ export interface Part extends Run {
   unit: string | null;
   /** The unit was said for a neighbour, as with the 3 of "3 to 4 days". */
   borrowedUnit?: boolean;
+  /** The two numbers of a compound such as 6' 8". */
+  pieces?: [Part, Part];
 }
 
 /** A quantity in its place among the tokens. */

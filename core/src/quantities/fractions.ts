@@ -7,6 +7,7 @@ import {
 import { DENOMINATORS } from './numberWords';
 import { phraseList } from './phrases';
 import { textAt, type Tokens } from './tokens';
+import { isContentWord } from './wordClasses';
 
 // Any other pair with a slash is a cable, a roof pitch, a rating or a date.
 const WRITTEN_DENOMINATORS = new Set([2, 3, 4, 5, 6, 8, 10, 16, 32, 64]);
@@ -31,7 +32,8 @@ function readWritten(tokens: Tokens, at: number): Cardinal | null {
     return null;
   const top = Number(textAt(tokens, at));
   const bottom = Number(textAt(tokens, at + 2));
-  if (!(top < bottom && WRITTEN_DENOMINATORS.has(bottom))) return null;
+  if (!(isFraction(top, bottom) && WRITTEN_DENOMINATORS.has(bottom)))
+    return null;
   return {
     value: top / bottom,
     next: at + (/^ths?$/.test(textAt(tokens, at + 3)) ? 4 : 3),
@@ -45,13 +47,13 @@ function readSpoken(tokens: Tokens, at: number): Cardinal | null {
   const bottom = DENOMINATORS.get(name);
   if (
     !bottom ||
-    top.value >= bottom ||
+    !isFraction(top.value, bottom) ||
     NAMED_AFTER_A_FRACTION.at(tokens, top.next)
   )
     return null;
   // "A third coat" is an ordinal, and "a third of the wall" a fraction.
   const couldBeOrdinal = name === 'third' || name.endsWith('th');
-  const measures = /^(of|inch|horse|horsepower|hp|full|)$/.test(
+  const measures = /^(of|inch|horse|horsepower|hp|full)$/.test(
     textAt(tokens, top.next + 1),
   );
   const counted =
@@ -59,7 +61,11 @@ function readSpoken(tokens: Tokens, at: number): Cardinal | null {
     !isArticle(word) &&
     textAt(tokens, top.next + 1) !== 'floor';
   const added =
-    isArticle(word) && textAt(tokens, at - 1) === 'and' && bottom >= 8;
+    isArticle(word) &&
+    (bottom === 8 ||
+      bottom === 16 ||
+      (!isContentWord(tokens, top.next + 1) &&
+        textAt(tokens, at - 1) === 'and'));
   return !couldBeOrdinal || measures || counted || added
     ? { value: top.value / bottom, next: top.next + 1 }
     : null;
@@ -84,4 +90,9 @@ export function readAddedFraction(tokens: Tokens, at: number): Cardinal | null {
   }
   const hyphen = textAt(tokens, at) === '-' && tokens[at]?.gap === 'none';
   return readWritten(tokens, hyphen ? at + 1 : at);
+}
+
+/** Five-quarter decking is the one top-heavy fraction that the trades use. */
+function isFraction(top: number, bottom: number): boolean {
+  return top < bottom || (top === 5 && bottom === 4);
 }

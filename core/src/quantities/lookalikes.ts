@@ -1,7 +1,7 @@
 import type { Figure } from './figure';
 import { phraseList } from './phrases';
 import { textAt, type Tokens } from './tokens';
-import { endsSentence, isContentWord } from './wordClasses';
+import { endsSentence, isContentWord, isPlural } from './wordClasses';
 import { wordSet } from './wordSet';
 
 const IDIOMS = phraseList(`
@@ -12,7 +12,7 @@ const IDIOMS = phraseList(`
   24 / 7, fifty fifty, two cents worth, my two cents, two birds, one stone, six of one,
   a million times|things|pieces, half the time, half a mind, other|better half,
   the|nice|young|old|older|elderly|lovely couple, a couple of? things, couple of? things, two things,
-  a hundred percent sure|certain, 100 % sure|certain, ten four, call it a day, two secs|ticks`);
+  a hundred percent sure|certain, 100 % sure|certain, ten four, call it a day, two secs|ticks, b 4`);
 const POINTS_AT_ONE = wordSet(
   'the that this which each every any another a an other new old same either',
 );
@@ -25,7 +25,11 @@ const HALF_DONE =
 
 /** Where a phrase that only sounds like a quantity ends: "one sec", a list's "2." */
 export function skipLookalike(tokens: Tokens, at: number): number | null {
-  return IDIOMS.at(tokens, at)?.next ?? null;
+  // "b4" is "before", and "B4" a label.
+  const label =
+    textAt(tokens, at) === 'b' &&
+    (tokens[at]?.capital || tokens[at + 1]?.gap !== 'none');
+  return label ? null : (IDIOMS.at(tokens, at)?.next ?? null);
 }
 
 /** The tokens that number a list: "1." or "(1)", then "2." and so on. */
@@ -93,4 +97,30 @@ function standsForANoun(tokens: Tokens, one: number): boolean {
       return false;
   }
   return false;
+}
+
+const STREETS = wordSet(
+  'street st avenue ave road rd lane ln boulevard blvd court crescent terrace',
+);
+const DIALLED = phraseList(
+  'gate|door|alarm|lockbox|garage|entry|box code|combo|pin, code|combo|cell|phone is, lockbox|combo|cell|phone|mobile',
+);
+
+/** A street number, a phone number or a gate code, which a draft does well to leave out. */
+export function isContactDetail(tokens: Tokens, figure: Figure): boolean {
+  const { first, next, parts } = figure;
+  if (parts.some(part => part.unit)) return false;
+  const street =
+    isContentWord(tokens, next) &&
+    !isPlural(textAt(tokens, next)) &&
+    STREETS.has(textAt(tokens, next + 1));
+  if (street || (parts[0]?.value ?? 0) < 100) return street;
+  const around = tokens
+    .slice(Math.max(0, first - 2), first + 5)
+    .map(token => token.text)
+    .join(' ');
+  return (
+    DIALLED.before(tokens, first) !== null ||
+    /\b\d{3} - (?!\d\d00)\d{4}\b/.test(around)
+  );
 }

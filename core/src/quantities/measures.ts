@@ -14,8 +14,9 @@ const SUBUNITS = new Map([
   ['lb', { unit: 'oz', per: 16 }],
 ]);
 const ONE = phraseList(`
-  a|an|another|extra|additional, a|an|another|the extra|additional|further|added,
+  a|an|another|extra|xtra|addl|additional, a|an|another|the extra|additional|further|added,
   a|an|another full|whole|good|solid|entire, full`);
+const ROUGHLY = phraseList('or so|two|less, tops|max|ish');
 const SAID_WITHOUT_ONE = wordSet(
   'hour hr day week month year inch foot yard metre mile gallon quart litre liter tonne pound acre',
 );
@@ -49,7 +50,12 @@ export function readLoneUnit(tokens: Tokens, first: number): Part | null {
   });
   if (part.value > 1) return part;
   const counted =
-    at > first && SAID_WITHOUT_ONE.has(textAt(tokens, read.next - 1));
+    (at > first ||
+      (ROUGHLY.at(tokens, read.next) !== null &&
+        !/^(the|per|that|this|next|same|each)$/.test(
+          textAt(tokens, first - 1),
+        ))) &&
+    SAID_WITHOUT_ONE.has(textAt(tokens, read.next - 1));
   return counted ? withRemainder(tokens, part) : null;
 }
 
@@ -72,7 +78,8 @@ function withRemainder(tokens: Tokens, whole: Part): Part {
     textAt(tokens, part.next) === '-' && tokens[part.next]?.gap === 'none';
   const at = hyphen ? part.next + 1 : afterAnd(tokens, part.next);
   const rest = readNumber(tokens, at);
-  if (!rest || rest.value < 1 || rest.value >= smaller.per) return part;
+  if (!rest || (rest.value > 0 && rest.value < 1) || rest.value >= smaller.per)
+    return part;
   const unit = readUnit(tokens, rest.next);
   const next = unit?.next ?? rest.next;
   // "40 ft 2 inch pipe" is a length and a size, and "six foot eight door" one height.
@@ -87,6 +94,14 @@ function withRemainder(tokens: Tokens, whole: Part): Part {
     !/^(\/|x|by)$/.test(textAt(tokens, next));
   const belongs = unit ? unit.unit === smaller.unit : understood;
   return belongs && !namesProduct
-    ? { ...part, value: part.value + rest.value / smaller.per, next }
+    ? {
+        ...part,
+        value: part.value + rest.value / smaller.per,
+        next,
+        pieces: [
+          part,
+          { value: rest.value, unit: smaller.unit, first: at, next },
+        ],
+      }
     : part;
 }

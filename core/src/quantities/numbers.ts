@@ -9,6 +9,7 @@ import { isArticle, readAddedFraction, readFraction } from './fractions';
 import { ORDINALS, SCALES, SMALL, TENS } from './numberWords';
 import { phraseList } from './phrases';
 import { textAt, type Tokens } from './tokens';
+import { readUnit } from './units';
 import { numbered, wordSet } from './wordSet';
 
 const MULTIPLIERS = new Map([
@@ -63,6 +64,24 @@ export function readHalves(tokens: Tokens, at: number): Cardinal | null {
       : null;
   }
   const tail = readBelowHundred(tokens, head.next);
+  const third =
+    tail &&
+    tail.value < 10 &&
+    head.value < 10 &&
+    readBelowHundred(tokens, tail.next);
+  // Digit by digit: "eight one one".
+  if (
+    tail &&
+    third &&
+    third.value < 10 &&
+    !readFraction(tokens, tail.next) &&
+    !readUnit(tokens, third.next)
+  ) {
+    return {
+      value: head.value * 100 + tail.value * 10 + third.value,
+      next: third.next,
+    };
+  }
   if (!tail || tail.value < 10 || leansRight(tokens, head.next)) return null;
   return MULTIPLIERS.has(textAt(tokens, tail.next))
     ? null

@@ -1,122 +1,194 @@
 import { MONEY } from './currency';
 import type { Figure } from './figure';
-import { readNumber } from './numbers';
-import { phraseList } from './phrases';
+import { readHalves, readNumber } from './numbers';
+import {
+  AFTER_A_PRICE,
+  BEFORE_A_PRICE,
+  LINKS,
+  NEVER_BEFORE_A_PRICE,
+  type Certainty,
+} from './priceWords';
+import { thingOf } from './things';
 import { textAt, type Tokens } from './tokens';
 import { dimensionOf, readUnitName } from './units';
-import { endsSentence, isContentWord, isPlural } from './wordClasses';
+import {
+  endsClause,
+  endsSentence,
+  isContentWord,
+  isPlural,
+} from './wordClasses';
 import { wordSet } from './wordSet';
-import { thingOf } from './things';
 
-const MONEY_BEFORE = phraseList(`
-  price|priced|prices|pricing|cost|costs|costing|charge|charged|charges|charging|fee|fees|rate,
-  upcharge|surcharge|deposit|bill|billed|billing|invoice|invoiced|credit|credited|discount|refund,
-  pay|pays|paid|paying|payment|owe|owes|budget|allowance|subtotal|sum|amount|markup`);
-const TALK_BEFORE = phraseList(`
-  told|tell|said|say|quoted|quote|ballpark|ballparked|agreed|bid|estimate|estimated|offered,
-  total|totals|totaling|totalling|figure|thinking|extra|another|additional|labor|labour|parts|materials,
-  call it, looking at, comes|come|came to, works|work out, run|runs her|him|them|you|about|around,
-  do|did it|that|them|both|this for, the lot for, good|fine|ok|okay|happy with, gave her|him|them,
-  itll|thatll|will|gonna|would|should be, thats|adds|settled|knock|knocked|knocking`);
-const MONEY_AFTER = phraseList(`
-  plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|materials|material,
-  flat rate|fee|price|charge, cash|deposit|fee|charge|surcharge|upcharge|credit|discount|markup,
-  trip|service|callout|diagnostic|disposal|dump|delivery|permit|restocking|rush charge|fee,
-  call out charge|fee, for|in parts|materials|material|labor|labour, up front, out the door`);
-const TALK_AFTER = phraseList(`
-  even|flat|total|extra|more|installed|fitted|each|apiece|ea|labor|labour|parts|materials,
-  all in, a pop|piece, on top, for the|it|that|this|both|everything|all`);
-const LINKS = wordSet(`
-  her him them em it you the a an of at is was be will would to on for about around roughly like
-  approximately approx maybe probably just only another extra additional us me its thats itd
-  by up not exceed : = ~ customer owner client`);
-const PER = wordSet('a an per /');
-const BEFORE_PER = wordSet('more extra');
-const FARTHEST_CUE = 5;
-
-/** `plain` can only be money. `likely` is how people name a price aloud. */
 export interface PriceSense {
-  certainty: 'plain' | 'likely';
+  certainty: Certainty;
   /** The token after the price, with its "an hour". */
   next: number;
 }
 
+interface Rate {
+  next: number;
+  /** Null for a rate by the thing, as in "40 a door". */
+  unit: string | null;
+}
+
+const PER = wordSet('a an per /');
+const HEDGES = wordSet('about around roughly like maybe probably so say');
+const MEASURED = wordSet(
+  'pressure temp temperature voltage reading humidity moisture static height width opening water span pitch',
+);
+const FARTHEST_CUE = 5;
+const SMALLEST = { price: 5, spokenPrice: 10, unaidedRate: 15, unaidedSum: 40 };
+
+/** Whether a figure is money, going by the words around it. */
 export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
-  const { value = 0, unit = null } = figure.parts.at(-1) ?? {};
   if (figure.tentative || !['amount', 'range', 'price'].includes(figure.kind))
     return null;
-  const pounds = /^pounds?$/.test(textAt(tokens, figure.next - 1));
-  if (unit && unit !== MONEY && unit !== '%' && !pounds) return null;
+  const unit = figure.parts.at(-1)?.unit;
+  if (unit && unit !== MONEY && unit !== '%' && !isPounds(tokens, figure))
+    return null;
   const rate = readRate(tokens, figure.next);
-  const next = rate?.next ?? figure.next;
-  const plain = { certainty: 'plain', next } as const;
-  const likely = { certainty: 'likely', next } as const;
-  if (unit === MONEY) return plain;
-  if (value >= 10 && MONEY_AFTER.at(tokens, figure.next)) return plain;
-  if (unit === '%')
-    return textAt(tokens, next) === 'off' || cued(tokens, figure, MONEY_BEFORE)
-      ? plain
-      : null;
-  const cents = /[.,]\d\d$/.test(textAt(tokens, figure.next - 1));
-  if (rate?.measured)
-    return cents || (value >= 15 && (!pounds || rate.timed)) ? plain : likely;
+  const certainty =
+    unit === MONEY
+      ? 'plain'
+      : unit === '%'
+        ? percentCertainty(tokens, figure)
+        : certaintyOf(tokens, figure, rate);
+  // A correction is the same sort of thing as what it corrects.
+  const inherited =
+    figure.corrects && certainty !== 'plain' && certainty !== 'likely'
+      ? priceSense(tokens, figure.corrects)?.certainty
+      : certainty;
+  return inherited
+    ? { certainty: inherited, next: rate?.next ?? figure.next }
+    : null;
+}
 
-  const closed = TALK_AFTER.at(tokens, figure.next);
-  const thing = thingOf(tokens, figure);
-  const counts =
-    textAt(tokens, figure.next) === 'of' ||
-    thing
-      .slice(0, 3)
-      .some(word => isPlural(word) && word !== 'parts' && word !== 'materials');
-  if (counts) return null;
-  const bare = closed !== null || !isContentWord(tokens, figure.next);
-  if (value >= 5 && cued(tokens, figure, MONEY_BEFORE))
-    return bare ? plain : likely;
+function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
+  const money = [
+    AFTER_A_PRICE.at(tokens, figure.next)?.tag,
+    cueBefore(tokens, figure),
+  ].includes('plain');
+  return money
+    ? 'plain'
+    : textAt(tokens, figure.next) === 'off' ||
+        textAt(tokens, figure.first - 1) === 'plus'
+      ? 'likely'
+      : null;
+}
+
+function certaintyOf(
+  tokens: Tokens,
+  figure: Figure,
+  rate: Rate | null,
+): Certainty | null {
+  const value = figure.parts.at(-1)?.value ?? 0;
+  const last = textAt(tokens, figure.next - 1);
+  const cents = /[.,]\d\d$/.test(last);
+  const pounds = isPounds(tokens, figure);
+  const before = cueBefore(tokens, figure);
+  if (rate?.unit) {
+    const byTimeOrSize =
+      dimensionOf(rate.unit) === 'duration' ||
+      (!pounds && dimensionOf(rate.unit) !== 'pack');
+    return before === 'plain' ||
+      cents ||
+      (byTimeOrSize && value >= SMALLEST.unaidedRate)
+      ? 'plain'
+      : pounds
+        ? 'possible'
+        : 'likely';
+  }
+
+  const after = AFTER_A_PRICE.at(tokens, figure.next)?.tag;
+  if (after === 'plain' && value >= SMALLEST.spokenPrice) return 'plain';
+  if (countsThings(tokens, figure)) return null;
+  const bare = after !== undefined || !isContentWord(tokens, figure.next);
+  if (before === 'plain' && value >= SMALLEST.price)
+    return bare && !(pounds && value < SMALLEST.unaidedSum)
+      ? 'plain'
+      : 'possible';
+  if (bare && last.endsWith('.00') && value > 24) return 'plain';
+  // "Five and a quarter" is 525.
   if (
-    cents &&
-    bare &&
-    textAt(tokens, figure.next - 1).endsWith('00') &&
-    value > 12
+    value < SMALLEST.spokenPrice &&
+    !cents &&
+    !(value > 1 && last === 'quarter')
   )
-    return plain;
-  if (value < 10 && !cents) return null;
-  const spoken = cued(tokens, figure, TALK_BEFORE) && (bare || value >= 40);
-  return spoken || rate || closed ? likely : null;
+    return null;
+  const large = value >= SMALLEST.unaidedSum;
+  const named = /^(a|an|the)$/.test(textAt(tokens, figure.first - 1));
+  if (named) return null;
+  if ((before === 'likely' && bare) || after === 'likely') return 'likely';
+  if (/^(each|ea|apiece)$/.test(textAt(tokens, figure.next)) || rate)
+    return (large || cents) && !pounds ? 'likely' : 'possible';
+  if (before && (bare || large)) return 'possible';
+  return large &&
+    !pounds &&
+    (after || standsAlone(tokens, figure)) &&
+    !NEVER_BEFORE_A_PRICE.has(textAt(tokens, figure.first - 1))
+    ? 'possible'
+    : null;
+}
+
+function isPounds(tokens: Tokens, figure: Figure): boolean {
+  return /^pounds?$/.test(textAt(tokens, figure.next - 1));
+}
+
+function countsThings(tokens: Tokens, figure: Figure): boolean {
+  const name = thingOf(tokens, figure).slice(0, 3);
+  return (
+    textAt(tokens, figure.next) === 'of' ||
+    name.some(
+      word => isPlural(word) && word !== 'parts' && word !== 'materials',
+    )
+  );
+}
+
+/** People often end on the bare price: "two coats, three fifty". */
+function standsAlone(tokens: Tokens, { first, next }: Figure): boolean {
+  if (/^(18|19|20)\d[1-9]$/.test(textAt(tokens, first))) return false;
+  const lead = HEDGES.has(textAt(tokens, first - 1)) ? first - 2 : first - 1;
+  if (lead < 0 || NEVER_BEFORE_A_PRICE.has(textAt(tokens, lead))) return false;
+  if (
+    MEASURED.has(textAt(tokens, lead)) ||
+    MEASURED.has(textAt(tokens, lead - 1))
+  )
+    return false;
+  const closes = endsClause(textAt(tokens, next));
+  const endsTheText = closes && next >= tokens.length - 1;
+  const saidInHalves =
+    readHalves(tokens, first) !== null && !isContentWord(tokens, next);
+  return (
+    endsTheText || saidInHalves || (closes && endsClause(textAt(tokens, lead)))
+  );
 }
 
 /** "An hour", "per square foot", "/hr", "a door". */
-function readRate(
-  tokens: Tokens,
-  from: number,
-): { next: number; measured: boolean; timed: boolean } | null {
-  const at = BEFORE_PER.has(textAt(tokens, from)) ? from + 1 : from;
-  if (textAt(tokens, at) === 'hourly')
-    return { next: at + 1, measured: true, timed: true };
+function readRate(tokens: Tokens, from: number): Rate | null {
+  const at = /^(more|extra)$/.test(textAt(tokens, from)) ? from + 1 : from;
+  if (/^(hourly|ph)$/.test(textAt(tokens, at)))
+    return { next: at + 1, unit: 'hr' };
   if (!PER.has(textAt(tokens, at))) return null;
-  const unit = readUnitName(tokens, at + 1);
-  if (unit)
-    return {
-      next: unit.next,
-      measured: true,
-      timed: dimensionOf(unit.unit) === 'duration',
-    };
   const perThing = isContentWord(tokens, at + 1) && !readNumber(tokens, at + 1);
-  return perThing ? { next: at + 2, measured: false, timed: false } : null;
+  return (
+    readUnitName(tokens, at + 1) ??
+    (perThing ? { next: at + 2, unit: null } : null)
+  );
 }
 
-function cued(
-  tokens: Tokens,
-  figure: Figure,
-  cues: typeof MONEY_BEFORE,
-): boolean {
+/** The surest cue among the words that lead up to the figure. */
+function cueBefore(tokens: Tokens, figure: Figure): Certainty | undefined {
+  const cues: (Certainty | undefined)[] = [];
   for (let at = figure.first; at > figure.first - FARTHEST_CUE; at--) {
-    if (cues.before(tokens, at)) return true;
+    cues.push(BEFORE_A_PRICE.before(tokens, at)?.tag);
     const word = textAt(tokens, at - 1);
     // The name in "told Dana 400".
     const listener = /^(told|quoted|charge|mr|mrs|ms)$/.test(
       textAt(tokens, at - 2),
     );
-    if (endsSentence(word) || !(LINKS.has(word) || listener)) return false;
+    if (endsSentence(word) || !(LINKS.has(word) || listener)) break;
   }
-  return false;
+  return (['plain', 'likely', 'possible'] as const).find(certainty =>
+    cues.includes(certainty),
+  );
 }

@@ -72,5 +72,8 @@ function readOneUnit(
     previous?.next ===
     (/^(more|extra|times)$/.test(textAt(tokens, at - 1)) ? at - 1 : at);
   const per = follows && part.value === 1 && /^an?$/.test(textAt(tokens, at));
-  return { ...chain(tokens, part), tentative: per };
+  return {
+    ...chain(tokens, part),
+    tentative: per || /^(ago|late|away)$/.test(textAt(tokens, part.next)),
+  };
 }

@@ -75,6 +75,12 @@ function onDial(time: Part): Part {
 function readWithColon(tokens: Tokens, at: number): Cardinal | null {
   if (textAt(tokens, at + 1) !== ':' || tokens[at + 2]?.gap !== 'none')
     return null;
+  if (
+    /^(pitch|slope|fall|ratio|mix|gradient|roof|scale)$/.test(
+      textAt(tokens, at + 3),
+    )
+  )
+    return null;
   const hours = Number(textAt(tokens, at));
   const minutes = textAt(tokens, at + 2);
   return tokens[at]?.kind === 'digits' &&

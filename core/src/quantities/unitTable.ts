@@ -59,6 +59,7 @@ export const UNIT_SPELLINGS = {
     W: 'w|watt|watts',
     kW: 'kw|kilowatt|kilowatts',
     kWh: 'kwh, kilowatt hour|hours',
+    VA: 'va',
     kVA: 'kva',
     hp: 'hp|horse|horsepower, horse power',
     BTU: 'btu|btus|btuh',

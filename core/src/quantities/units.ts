@@ -21,9 +21,9 @@ const DIMENSIONS = new Map(
 );
 
 const BEFORE_A_UNIT = wordSet(
-  'more extra additional further full whole solid total added addl',
+  'more extra additional further full whole solid total added addl xtra',
 );
-const WORDS_UNLESS_ATTACHED = wordSet('a w k c f t');
+const WORDS_UNLESS_ATTACHED = wordSet('a w c f t');
 const AFTER_INCHES = wordSet('x by of to from off above below apart on at');
 const NOT_A_UNIT = phraseList(`
   bar stool|stools|sink|lights, square posts|columns|tiles|boxes|edge|corners|d,

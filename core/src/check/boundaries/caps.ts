@@ -1,47 +1,104 @@
 import type { Figure } from '../../quantities/figure';
-import { phraseTable, type PhraseMatch } from '../../quantities/phrases';
-import { textAt, type Tokens } from '../../quantities/tokens';
+import { readNumber } from '../../quantities/numbers';
+import {
+  phraseList,
+  phraseTable,
+  type Phrases,
+} from '../../quantities/phrases';
+import { textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { readUnitName } from '../../quantities/units';
 import { wordSet } from '../../quantities/wordSet';
 
-export type Cap = PhraseMatch<'most' | 'least'>;
+type Direction = 'most' | 'least';
+
+export interface Cap extends Run {
+  tag: Direction;
+  /** A loose cap, like the "under" of "under 3 windows", counts only when it is reversed. */
+  firm: boolean;
+}
 
 const NOT =
   'no|not|never|dont|wont|cant|cannot|doesnt|shouldnt|mustnt|nothing|without';
-const BEFORE = phraseTable({
-  most: `up to, upto|max|maximum|cap|capped|capping|limit|nte|within|under, at most, at the most,
-    as many|much as, less|fewer than, limited|held to, stop|stops|stopping at|after,
-    ${NOT} *? *? *? more|longer|higher|deeper|bigger|larger|wider|taller|further|farther|greater|later|heavier than,
-    ${NOT} *? *? exceed|exceeding|over|past|above|beyond`,
-  least: `at least, atleast|min|minimum, more than, in excess of,
-    ${NOT} *? *? *? less|fewer|lower|smaller|shorter|closer|earlier|sooner|thinner|narrower than,
-    ${NOT} *? *? under|below|before`,
+const FIRM_BEFORE = phraseTable<Direction>({
+  most: `up to, upto|max|maximum|capped|capping|nte|≤, at most, at the most, as many|much as, only as high|deep|far as, only up to,
+    cap|limit|ceiling of|is|at|it, cap|capping|limit|maximum|max * *? at|to|of|is, limited|held|restricted to,
+    ${NOT} *? *? *? more|longer|higher|deeper|bigger|larger|wider|taller|further|farther|greater|later|heavier|hotter than,
+    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, keep|keeping|kept|stay|stays|staying *? *? *? under|below|within`,
+  least: `at least, atleast|min|minimum|≥, minimum|min * *? of|is,
+    ${NOT} *? *? *? less|fewer|lower|smaller|shorter|closer|earlier|sooner|thinner|narrower|shallower than,
+    ${NOT} *? *? *? under|below|before`,
 });
-const AFTER = phraseTable({
-  most: `max|maximum|tops|cap|limit, at the? very? most|outside|latest, or less|fewer|under|below|lower,
-    and|but no more, no more, is the cap|limit|max|most|ceiling`,
+const LOOSE_BEFORE = phraseTable<Direction>({
+  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, stop|stops|stopping|ends *? at|after, keep *? to`,
+  least: `over|above|after|beyond|past|exceeds|exceeding|from|>, more|longer|greater than, in excess of,
+    ${NOT} *? *? *? until|till|til|within`,
+});
+const AFTER = phraseTable<Direction>({
+  most: `max|maximum|tops|limit, at the? very? most|outside|latest, or less|fewer|under|below|lower,
+    no more|longer|higher|deeper|later, is|thats the|my|our cap|limit|max|most|ceiling`,
   least:
-    'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater',
+    'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater, no less',
 });
+const RAISES = phraseList(`
+  bump|bumped|bring|bringing|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
 const LINKS = wordSet(
-  'a an the of at to is be it about around approximately total additional extra further another : for',
+  'a an the of at to is be it about around approximately roughly like maybe say total additional extra further another : for height depth length width distance',
 );
-const REACH = 4;
+const REACH = 5;
 
 /** The limit put on a quantity: "up to 4 hours", "two hours tops", "at least 5 feet". */
 export function capOn(tokens: Tokens, figure: Figure): Cap | null {
-  const first = figure.corrects?.first ?? figure.first;
+  const firm =
+    capBefore(tokens, figure, FIRM_BEFORE) ?? capAfter(tokens, figure);
+  if (firm) {
+    const upTo = textAt(tokens, firm.first) === 'up';
+    const place =
+      ['label', 'ordinal'].includes(figure.kind) ||
+      textAt(tokens, firm.next) === 'the';
+    return {
+      ...firm,
+      firm: !(upTo && (place || RAISES.before(tokens, firm.next))),
+    };
+  }
+  const loose = capBefore(tokens, figure, LOOSE_BEFORE);
+  if (loose) return { ...loose, firm: false };
+  return figure.corrects ? capOn(tokens, figure.corrects) : null;
+}
+
+function capBefore(
+  tokens: Tokens,
+  { first }: Figure,
+  table: Phrases<Direction>,
+): Omit<Cap, 'firm'> | null {
   for (let at = first; at > first - REACH; at--) {
-    const cap = BEFORE.before(tokens, at);
-    if (cap) return cap;
+    const cap = table.before(tokens, at);
+    if (cap) return endsAnotherQuantity(tokens, cap) ? null : cap;
     if (!LINKS.has(textAt(tokens, at - 1))) break;
   }
-  for (
-    let at = figure.next;
-    at < figure.next + REACH && tokens[at]?.kind === 'word';
-    at++
-  ) {
+  return null;
+}
+
+function capAfter(tokens: Tokens, { next }: Figure): Omit<Cap, 'firm'> | null {
+  for (let at = next; at < next + REACH && !readNumber(tokens, at); at++) {
     const cap = AFTER.at(tokens, at);
-    if (cap) return textAt(tokens, cap.next) === 'of' ? null : cap;
+    if (cap) {
+      const opensAnother =
+        ['of', 'than'].includes(textAt(tokens, cap.next)) ||
+        (readNumber(tokens, cap.next) && !endsAnotherQuantity(tokens, cap));
+      return opensAnother ? null : cap;
+    }
+    if (tokens[at]?.kind !== 'word' && !/^[,(]$/.test(textAt(tokens, at)))
+      break;
   }
   return null;
+}
+
+/** The "max" of "4 hrs max 2 guys", or the "min" of "20 min". */
+function endsAnotherQuantity(tokens: Tokens, cap: Run): boolean {
+  const before = cap.first - 1;
+  return (
+    cap.next === cap.first + 1 &&
+    AFTER.at(tokens, cap.first) !== null &&
+    (readUnitName(tokens, before) ?? readNumber(tokens, before)) !== null
+  );
 }

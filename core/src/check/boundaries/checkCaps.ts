@@ -1,18 +1,20 @@
+import { findPhrases, phraseList } from '../../quantities/phrases';
 import { spanOf, type Run } from '../../quantities/tokens';
 import { groupBy } from '../lists';
 import { isFirm, type Mention } from '../numbers/mentions';
 import type { Pair } from '../numbers/pairing';
-import { draftSpan } from '../passage';
-import type { Finding, Kept } from '../types';
+import { draftSpan, type Passage } from '../passage';
+import type { Verdicts } from '../types';
 import { capOn, type Cap } from './caps';
 
+/** "Three hours, then we talk" sets a cap without naming one. */
+const IMPLIES_A_CAP = phraseList(`
+  stop|cap|capped|limit|max|maximum|tops|minimum|least|most|exceed|reassess|regroup, then *? *? talk|call|check|see,
+  more|longer than that, past|beyond|over|after that, anything more|over|past|beyond`);
+
 /** Whether each kept quantity also kept its "up to" or "at least". */
-export function checkCaps(pairs: Pair[]): {
-  findings: Finding[];
-  kept: Kept[];
-} {
-  const findings: Finding[] = [];
-  const kept: Kept[] = [];
+export function checkCaps(note: Passage, pairs: Pair[]): Verdicts {
+  const verdicts: Verdicts = { findings: [], kept: [] };
   const capped = pairs
     .filter(pair => isFirm(pair.said))
     .map(pair => ({
@@ -20,37 +22,40 @@ export function checkCaps(pairs: Pair[]): {
       saidCap: capOf(pair.said),
       wroteCap: capOf(pair.wrote),
     }));
-  const cappedInNote = new Set(
-    capped.filter(pair => pair.saidCap).map(pair => pair.said.part.value),
-  );
-  for (const group of groupBy(capped, pair => pair.said.figure).values()) {
+  const mayAddOne = findPhrases(IMPLIES_A_CAP, note.tokens).length > 0;
+  for (const group of groupBy(
+    capped,
+    ({ said }) => `${said.part.value} ${said.part.unit}`,
+  ).values()) {
+    const withCaps = group.filter(each => each.saidCap && each.wroteCap);
     const pair =
-      group.find(
-        each => each.wroteCap && each.wroteCap.tag !== each.saidCap?.tag,
+      withCaps.find(
+        each => each.saidCap?.tag !== each.wroteCap?.tag && each.wroteCap?.firm,
       ) ??
-      group.find(each => each.wroteCap) ??
-      group[0];
+      withCaps.find(each => each.saidCap?.tag === each.wroteCap?.tag) ??
+      withCaps[0] ??
+      group.find(
+        each => each.saidCap?.firm || (each.wroteCap?.firm && !mayAddOne),
+      );
     if (!pair) continue;
     const { said, wrote, saidCap, wroteCap } = pair;
-    if (saidCap && saidCap.tag === wroteCap?.tag) {
-      kept.push({
+    if (!saidCap || saidCap.tag !== wroteCap?.tag) {
+      verdicts.findings.push({
         kind: 'boundary',
-        note: spanOf(said.passage.tokens, saidCap),
-        draft: [draftSpan(wrote.passage, wroteCap)],
-      });
-    } else if (saidCap || (wroteCap && !cappedInNote.has(said.part.value))) {
-      findings.push({
-        kind: 'boundary',
-        note:
-          saidCap &&
-          spanOf(said.passage.tokens, together(saidCap, said.figure)),
+        note: saidCap && spanOf(note.tokens, together(saidCap, said.figure)),
         draft:
           wroteCap &&
           draftSpan(wrote.passage, together(wroteCap, wrote.figure)),
       });
+    } else if (saidCap.firm) {
+      verdicts.kept.push({
+        kind: 'boundary',
+        note: spanOf(note.tokens, saidCap),
+        draft: [draftSpan(wrote.passage, wroteCap)],
+      });
     }
   }
-  return { findings, kept };
+  return verdicts;
 }
 
 function capOf({ passage, figure }: Mention): Cap | null {

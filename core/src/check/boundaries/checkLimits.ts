@@ -1,5 +1,5 @@
-import { findPhrases, phraseList } from '../../quantities/phrases';
-import { spanOf, textAt } from '../../quantities/tokens';
+import { findPhrases } from '../../quantities/phrases';
+import { spanOf } from '../../quantities/tokens';
 import { nearby } from '../lists';
 import {
   draftSpan,
@@ -8,80 +8,157 @@ import {
   type Passage,
 } from '../passage';
 import { overlap } from '../terms';
-import type { DraftSpan, Finding, Kept } from '../types';
+import type { DraftSpan, Verdicts } from '../types';
+import { INCLUSIONS } from './cues';
 import { limitsIn, type Limit } from './limits';
+import { subjectsOf } from './subjects';
 
 type DraftLimit = Limit<DraftPassage>;
 
-const INCLUDES = phraseList(
-  'is|are also? included, including|includes|include, will also, as well, continue|continues|continuing|extending past|beyond',
-);
+/** One thing that the note limits, and the draft's limits that name it too. */
+interface Claim {
+  limit: Limit;
+  subject: string[];
+  carriers: readonly DraftLimit[];
+}
 
-export function checkLimits(
-  note: Passage,
-  draft: DraftPassage[],
-): { findings: Finding[]; kept: Kept[] } {
-  const said = limitsIn(note);
-  const wrote = draft.flatMap(limitsIn);
-  const claimed = new Set<DraftLimit>();
-  const matches = said.map((limit, index) => {
-    const found = nearby(wrote, index / said.length).filter(other =>
-      carries(limit, other),
-    );
-    if (limit.firm) found.forEach(other => claimed.add(other));
-    return found;
-  });
-  const spare = wrote.filter(
-    limit =>
-      !claimed.has(limit) && (limit.firm || limit.passage.field === 'scope'),
+/** Whether each limit or exclusion of the note still stands in the draft. */
+export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
+  const verdicts: Verdicts = { findings: [], kept: [] };
+  const said = limitsIn(note).filter(
+    limit => limit.kind === 'exclude' || limit.certainty !== 'possible',
   );
-  const inclusions =
-    said.length > 0 ? inclusionsIn(draft) : new Map<string, DraftSpan>();
+  if (said.length === 0) return verdicts;
+  const wrote = draft
+    .flatMap(limitsIn)
+    .filter(
+      limit =>
+        limit.kind !== 'handOff' ||
+        limit.certainty === 'plain' ||
+        limit.passage.field === 'scope',
+    );
+  const claims = said.flatMap((limit, index) =>
+    (limit.subjects.length > 0 ? limit.subjects : [[]]).map(subject => ({
+      limit,
+      subject,
+      carriers: nearby(wrote, index / said.length).filter(other =>
+        carries(other, limit, subject),
+      ),
+    })),
+  );
+  const spare = nearby(unclaimed(wrote, claims), 0);
+  const included = inclusionsIn(draft);
+  const unlimited = wrote.every(
+    limit => limit.passage.field !== 'scope' || limit.kind === 'handOff',
+  );
+  const excludesPlainly = wrote.some(
+    limit => limit.kind === 'exclude' && limit.certainty === 'plain',
+  );
+  const mentioned = new Set(draft.flatMap(field => field.terms));
 
-  const findings: Finding[] = [];
-  const kept: Kept[] = [];
-  said.forEach((limit, index) => {
+  for (const { limit, subject, carriers } of claims) {
     const span = spanOf(note.tokens, limit);
-    const direct = matches[index] ?? [];
     const reversal =
-      direct.length === 0 && limit.kind !== 'only'
-        ? limit.subject.map(term => inclusions.get(term)).find(Boolean)
-        : undefined;
-    if (!limit.firm) return;
+      carriers.length === 0 &&
+      limit.kind !== 'only' &&
+      subject.map(term => included.get(term)).find(Boolean);
     // A draft may put a limit in words that share nothing with the note's.
-    const carriers = direct.length > 0 || reversal ? direct : spare.slice(0, 1);
-    if (carriers.length === 0)
-      findings.push({ kind: 'boundary', note: span, draft: reversal ?? null });
-    else
-      kept.push({
+    const [carrier] =
+      carriers.length > 0
+        ? closestFirst(carriers, subject)
+        : spare.filter(other => mayReword(other, limit));
+    const gone =
+      !subject.some(term => mentioned.has(term)) ||
+      (limit.kind === 'only' && unlimited);
+    // "Walls only, no ceiling" stands if the draft has the walls and leaves the ceiling out.
+    const impliedByTheRest = limit.kind === 'only' && excludesPlainly && !gone;
+    const owed =
+      (limit.certainty === 'plain' && !impliedByTheRest) ||
+      (limit.certainty === 'likely' && gone);
+    if (reversal || (owed && !carrier)) {
+      verdicts.findings.push({
         kind: 'boundary',
         note: span,
-        draft: carriers.map(other => draftSpan(other.passage, other)),
+        draft: reversal || null,
       });
-  });
-  return { findings, kept };
+    } else if (
+      carrier &&
+      limit.certainty === 'plain' &&
+      verdicts.kept.at(-1)?.note.start !== span.start
+    ) {
+      verdicts.kept.push({
+        kind: 'boundary',
+        note: span,
+        draft: [draftSpan(carrier.passage, carrier)],
+      });
+    }
+  }
+  const lost = new Set(verdicts.findings.map(finding => finding.note?.start));
+  return {
+    ...verdicts,
+    kept: verdicts.kept.filter(kept => !lost.has(kept.note.start)),
+  };
 }
 
-function carries(said: Limit, wrote: DraftLimit): boolean {
-  if (wrote.passage.field === 'reason' && !wrote.firm)
-    return overlap(said.subject, wrote.subject) > 0 && said.kind === wrote.kind;
+function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
+  if (subject.length === 0) return wrote.certainty === 'plain';
+  const excludes = (limit: Limit): boolean =>
+    limit.kind === 'exclude' || limit.kind === 'handOff';
   const related =
-    said.kind === wrote.kind || said.kind === 'stop' || wrote.kind === 'stop';
-  return related && overlap(said.subject, wrote.sentence) > 0;
+    excludes(said) === excludes(wrote) ||
+    said.kind === 'stop' ||
+    wrote.kind === 'stop';
+  return related && overlap(subject, wrote.sentence) > 0;
 }
 
-/** The terms that the draft says are part of the work after all. */
-function inclusionsIn(draft: DraftPassage[]): Map<string, DraftSpan> {
-  return new Map(
-    draft.flatMap(field =>
-      findPhrases(INCLUDES, field.tokens)
-        .filter(cue => textAt(field.tokens, cue.first - 1) !== 'not')
-        .flatMap(cue =>
-          termsIn(field, {
-            first: Math.max(0, cue.first - 3),
-            next: cue.next + 3,
-          }).map(term => [term, draftSpan(field, cue)] as const),
-        ),
-    ),
+function closestFirst(
+  carriers: readonly DraftLimit[],
+  subject: string[],
+): DraftLimit[] {
+  const closeness = (limit: DraftLimit): number =>
+    overlap(subject, limit.subjects.flat()) +
+    Number(limit.certainty === 'plain') +
+    Number(limit.passage.field === 'scope');
+  return [...carriers].sort((a, b) => closeness(b) - closeness(a));
+}
+
+function mayReword(wrote: DraftLimit, said: Limit): boolean {
+  if (wrote.kind === 'handOff' && wrote.certainty !== 'plain')
+    return said.kind === 'handOff';
+  return (
+    wrote.certainty === 'plain' ||
+    wrote.passage.field === 'scope' ||
+    said.certainty !== 'plain'
   );
+}
+
+/** The draft's limits that name more things than the note's limits account for. */
+function unclaimed(wrote: DraftLimit[], claims: Claim[]): DraftLimit[] {
+  const uses = new Map<DraftLimit, number>();
+  for (const { limit, carriers } of claims) {
+    if (limit.certainty === 'possible') continue;
+    carriers.forEach(carrier =>
+      uses.set(carrier, (uses.get(carrier) ?? 0) + 1),
+    );
+  }
+  return wrote.filter(
+    limit => (uses.get(limit) ?? 0) < Math.max(1, limit.subjects.length),
+  );
+}
+
+/** The terms that the draft says are part of the work. */
+function inclusionsIn(draft: DraftPassage[]): Map<string, DraftSpan> {
+  const included = new Map<string, DraftSpan>();
+  for (const field of draft) {
+    for (const cue of findPhrases(INCLUSIONS, field.tokens)) {
+      for (const subject of subjectsOf(field.tokens, cue, new Set())) {
+        const span = draftSpan(field, {
+          first: Math.min(cue.first, subject.first),
+          next: Math.max(cue.next, subject.next),
+        });
+        termsIn(field, subject).forEach(term => included.set(term, span));
+      }
+    }
+  }
+  return included;
 }

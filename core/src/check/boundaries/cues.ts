@@ -1,46 +1,68 @@
-import { phraseTable } from '../../quantities/phrases';
+import { phraseList, phraseTable } from '../../quantities/phrases';
 import { wordSet } from '../../quantities/wordSet';
 
 const NOT = 'not|isnt|arent|aint|dont|doesnt|wont|never';
-const OTHERS = `owner|owners|customer|homeowner|homeowners|client|tenant|landlord|gc|builder|painter|painters|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|carpenter`;
+const CUSTOMER =
+  'owner|owners|customer|customers|cust|homeowner|homeowners|ho|client|clients|tenant|landlord';
+const TRADES =
+  'gc|builder|painter|painters|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|carpenter';
+const SUPPLIES = 'supplies|supplying|provides|providing|handles|handling';
 
 /**
- * Words that limit the work. `only`, `exclude` and `stop` do so plainly.
- * `narrow` and `negate` may limit it, or may just describe the site.
+ * Words that limit the work. `only`, `exclude`, `stop` and `handOff` do so plainly.
+ * `narrow`, `negate` and `party` may limit it, or may just describe the site.
  */
 export const LIMIT_CUES = phraseTable({
   only: `only|solely|exclusively, limited|confined|restricted|limit|confine|restrict *? *? to,
-    just the|that|this|those|these`,
-  exclude: `exclude|excludes|excluded|excluding|excl|exclusion|exclusions|except|untouched,
-    ${NOT} be? include|included|including|incl|inc|cover|covered|touch|touching|touched|doing,
+    just do|doing? the|that|this|those|these, nothing else|more|but, no other`,
+  exclude: `exclude|excludes|excluded|excluding|excl|exclusion|exclusions|except|exception|untouched|nic,
+    ${NOT} be? include|included|including|incl|inc|touch|touching|touched|doing, not covered, dont|wont do,
     ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, not ours|mine|us|me,
     not my|our job|scope|work, by others|another, someone|somebody else|elses, out|outside of? the|this|our? scope,
-    separate|different|another|own ticket|job|quote|estimate|order|variation|conversation|change|bid,
+    separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co,
     is|are|be|thats separate, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
-    stay|stays|staying|keep out|off|away, stay|stays|staying|remain|remains put|as|where, other than, apart from, skip|skipping`,
-  stop: `stop|stops|stopping|end|ends|ending|terminate|terminating right|short? at|before|where, stop|stops|stopping short,
+    stay|stays|staying out|off|away, stay|stays|staying|remain|remains put|as|where, other than, apart from, skip|skipping`,
+  stop: `stop|stops|stopping|ends|ending|terminate|terminating *? at|before|where, stop|stops|stopping short,
     as far as, no|not any? further|farther, not|nothing|dont|wont go|going|extend|continue? past|beyond`,
+  handOff: `himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, his|her|their problem|job|responsibility|lookout,
+    ${CUSTOMER}|${TRADES} is? ${SUPPLIES}, ${CUSTOMER}|${TRADES} to|will, doing|do|does|handle his|her|their own`,
   narrow: 'just|alone|strictly, up|down to the, thats it|all',
-  negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, leave|leaves|leaving|left|stay|stays|staying,
-    remain|remains|remaining|keep|keeps|keeping|kept|retain|retained|retaining|reuse|reused|reusing,
-    unchanged|undisturbed|unpainted|unfinished|intact|omit|omitted|omitting|avoid|avoiding|separate|declined,
-    instead of, rather than, in place|lieu of, responsible|responsibility, himself|herself|themselves|yourself,
-    by the|their|your|a|an? ${OTHERS}, ${OTHERS} will|to|is|does|supplies|supplied|provides|handles,
-    you will, by you, on him|her|them`,
-  none: `not only|just, only way|thing|problem|reason|option|because|if|when|after|once|just, no charge|problem|wait|sorry|idea|good|way|longer,
-    not sure|happy|thrilled, as far as i|we, dont know|think, no one, at no`,
+  negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, w / o, leave|leaves|leaving|stay|stays|staying,
+    be|is|are left, left in|as|for|to, remain|remains|keep|keeps|keeping|kept|retain|retained|retaining|reuse|reused|reusing,
+    unchanged|undisturbed|unpainted|unfinished|unaffected|intact|omit|omitted|omitting|avoid|avoiding|separate|declined,
+    instead of, rather than, in place|lieu of, responsible|responsibility|lacks|lack|lacking|missing, outside *? *? hours,
+    by the|their|your|a|an? ${CUSTOMER}|${TRADES}|you`,
+  party: `${CUSTOMER}|${TRADES}|you|your`,
+  none: `not only|just, only way|thing|problem|reason|option|because|just|one, no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats,
+    no shock|sweat|fun|offense|lie|argument|complaints|question|biggy|need|chance|telling|fuss|stress|big|rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|biggie|dramas|drama|bother|answer|choice|point|matter|signal|cost|extra|thanks,
+    not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one,
+    just the way|same|usual, just this morning|afternoon|week`,
 });
+
+/** Words by which a draft takes something into the work. */
+export const INCLUSIONS = phraseList(`
+  is|are|be also|all|both? included|covered, is|are also? part of, will|is|are also, as well, including|include|includes|covers|plus, along|together with, as well as,
+    continue|continues|continuing|extend|extends|extending|carrying on? past|beyond|through|around|into`);
+
+export const ONLY_DESCRIBES = phraseList(`
+  only has|have|had|got|gets|getting|took|takes|found|been|rated|reads|reading|shows|goes|works|runs|lasted|held|noticed|told|came|putting|pulling|bid|quoted|figured`);
 
 /** After "no" or "not" these name work that is left out, where other words describe the site. */
 export const KINDS_OF_WORK = wordSet(`
   paint patch drywall plaster repair repairs haul disposal removal demo cleanup touch touchup
   permit permits electrical work repaint stain texture finish restoration replacement carpentry
-  prep changes sealer primer backfill reinstatement make other`);
+  prep changes backfill reinstatement making`);
 
 /** Words in "-ing" that say how things are, not what is done. */
 export const STATES = wordSet(`
   working draining cooling heating holding getting going happening running leaking firing closing
   opening venting flashing blocking grounding bonding footing backing sitting looking kidding
-  charging coming turning spinning flushing latching sticking reading showing making moving
+  charging coming turning spinning flushing latching sticking reading showing moving
   keeping starting lighting pulling drying paying saying warning parking ceiling existing
-  building bearing thing anything something morning kicking passing responding`);
+  building bearing thing anything something morning kicking passing responding sheathing`);
+
+/** The last words of cues that come after what they limit, as in "the bar is not included". */
+export const FOLLOWS_ITS_SUBJECT = wordSet(`
+  included excluded covered touched untouched others else elses separate separately ticket job quote
+  scope stay stays staying put as remain remains ours mine him her them alone this unchanged nic
+  himself herself themselves problem responsibility conversation order co us me also well`);

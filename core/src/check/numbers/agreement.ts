@@ -4,6 +4,7 @@ import { dimensionOf } from '../../quantities/units';
 import { isPlural } from '../../quantities/wordClasses';
 import { overlap } from '../terms';
 import type { Mention } from './mentions';
+import { valueKey } from './readings';
 
 // What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
 const SAID_FOR = new Set(
@@ -55,10 +56,39 @@ export function restates(one: Mention, other: Mention): boolean {
     return true;
   if (one.part.unit === MONTH_OF_YEAR || other.part.unit === MONTH_OF_YEAR)
     return one.figure.parts.length > 1 && other.figure.parts.length > 1;
+  const names = [one, other].some(
+    ({ figure }) => figure.kind === 'label' || figure.kind === 'ordinal',
+  );
+  if (
+    names &&
+    [one, other].some(({ part }) => dimensionOf(part.unit)) &&
+    !sameUnit(one, other)
+  )
+    return false;
   if ((one.figure.kind === 'size') !== (other.figure.kind === 'size'))
     return false;
   return (
     !(one.counts || other.counts) ||
     (one.figure.kind === other.figure.kind && sameUnit(one, other))
   );
+}
+
+const EXACT_MULTIPLES = new Map<string | null, [number, string]>([
+  ['min', [1, 'min']],
+  ['hr', [60, 'min']],
+  ['day', [1, 'day']],
+  ['week', [7, 'day']],
+  ['in', [1, 'in']],
+  ['ft', [12, 'in']],
+  ['mm', [1, 'mm']],
+  ['cm', [10, 'mm']],
+  ['m', [1000, 'mm']],
+]);
+
+/** Equal for "half an hour" and "30 minutes". Null for a unit with no exact multiple. */
+export function inSmallestUnit({ part }: Mention): string | null {
+  const multiple = EXACT_MULTIPLES.get(part.unit);
+  return multiple
+    ? `${valueKey(part.value * multiple[0])} ${multiple[1]}`
+    : null;
 }

@@ -1,8 +1,14 @@
-import { textAt } from '../../quantities/tokens';
-import { dimensionOf } from '../../quantities/units';
 import { groupBy, nearby } from '../lists';
-import { overlap } from '../terms';
-import { restates, unitsAgree } from './agreement';
+import type { DraftPassage } from '../passage';
+import { inSmallestUnit, sameUnit } from './agreement';
+import { affinity } from './context';
+import {
+  isCoveredBy,
+  isJustOne,
+  onlyRefersBack,
+  repeats,
+  singleThings,
+} from './leftovers';
 import { isFirm, type DraftMention, type Mention } from './mentions';
 import {
   keeps,
@@ -10,7 +16,6 @@ import {
   likeness,
   pairEqualValues,
   pairUp,
-  plausible,
   type Pair,
 } from './pairing';
 import { findSwaps } from './swaps';
@@ -25,9 +30,14 @@ export interface Comparison {
 }
 
 const ALIKE_ENOUGH = 3;
+const SAME_SUBJECT = 1;
 
 /** Accounts for every number of the note and of the draft, prices aside. */
-export function compare(said: Mention[], wrote: DraftMention[]): Comparison {
+export function compare(
+  said: Mention[],
+  wrote: DraftMention[],
+  draft: DraftPassage[],
+): Comparison {
   const settled = new Set<Mention>();
   const settle = (pairs: Pair[]): Pair[] => {
     pairs.forEach(pair => settled.add(pair.said).add(pair.wrote));
@@ -38,80 +48,122 @@ export function compare(said: Mention[], wrote: DraftMention[]): Comparison {
   const owed = (): Mention[] => open(said).filter(mention => !mention.price);
 
   const equal = settle(pairEqualValues(said, wrote, keeps));
-  const otherUnit = settle(pairEqualValues(owed(), open(wrote), likeness));
+  const converted = settle(
+    pairEqualValues(
+      owed().filter(inSmallestUnit),
+      open(wrote),
+      likeness,
+      inSmallestUnit,
+    ),
+  );
+  const byValue = groupBy(equal, pair => keyOf(pair.said));
+  const twin = (
+    mention: Mention,
+    fits: (pair: Pair) => boolean,
+  ): Pair | undefined =>
+    nearby(
+      byValue.get(keyOf(mention)) ?? [],
+      mention.part.first / mention.passage.tokens.length,
+    ).find(fits);
+  const firstWritten = (mention: DraftMention): Pair | undefined =>
+    twin(mention, pair => repeats(mention, pair));
+  const repeated = new Map(
+    open(wrote).map(mention => [mention, firstWritten(mention)?.said]),
+  );
+  // A number that the draft has already used is a repeat, unless it stands in another's place.
+  const standsFor = (one: Mention, other: DraftMention): boolean => {
+    const source = repeated.get(other);
+    return (
+      !source || likeness(one, other) > likeness(source, other) + SAME_SUBJECT
+    );
+  };
+
+  const otherUnit = settle(
+    pairEqualValues(owed(), open(wrote), (one, other) =>
+      standsFor(one, other) ? likeness(one, other) : null,
+    ),
+  );
   const swapped = findSwaps(
     [...equal, ...otherUnit].filter(
       pair => isFirm(pair.said) && isFirm(pair.wrote),
     ),
   );
-  const moved = new Set(swapped.map(pair => pair.said));
-  const inPlace = (pair: Pair): boolean => !moved.has(pair.said);
-
-  const byValue = groupBy(equal, pair => keyOf(pair.said));
-  const earlier = (mention: Mention): readonly Pair[] =>
-    nearby(
-      byValue.get(keyOf(mention)) ?? [],
-      mention.part.first / mention.passage.tokens.length,
-    );
-  const saidAgain = settle(
-    owed().flatMap(mention => {
-      const pair = earlier(mention).find(each => isCoveredBy(mention, each));
-      return pair ? [{ said: mention, wrote: pair.wrote }] : [];
-    }),
-  );
   const revived = equal
     .filter(pair => pair.said.figure.retracted && isFirm(pair.wrote))
     .map(pair => pair.wrote);
   const changed = settle(
-    pairUp(owed(), [...open(wrote), ...revived], (one, other) => {
-      const score = likeness(one, other);
-      return score >= ALIKE_ENOUGH ? score : null;
-    }),
-  );
-  const writtenAgain = settle(
-    open(wrote).flatMap(mention => {
-      const pair = earlier(mention).find(
-        each =>
-          plausible(each.said, mention) &&
-          unitsAgree(each.wrote, mention) &&
-          (restates(each.said, mention) || restates(each.wrote, mention)),
+    pairUp(open(said), [...open(wrote), ...revived], (one, other) => {
+      const takenBack = one.figure.corrects?.parts.some(
+        part => part.value === other.part.value,
       );
-      return pair ? [{ said: pair.said, wrote: mention }] : [];
+      const score = likeness(one, other) + (takenBack ? ALIKE_ENOUGH : 0);
+      const related =
+        takenBack ||
+        !(one.price || isJustOne(one) || isJustOne(other)) ||
+        affinity(one.context, other.context) >= SAME_SUBJECT;
+      return score >= ALIKE_ENOUGH && related && standsFor(one, other)
+        ? score
+        : null;
     }),
   );
-  const measured = (pair: Pair): boolean =>
-    pair.said.figure.kind !== 'time' && pair.said.figure.kind !== 'label';
+  const again = settle([
+    ...owed().flatMap(mention => {
+      const pair = twin(mention, each => isCoveredBy(mention, each));
+      return pair ? { said: mention, wrote: pair.wrote } : [];
+    }),
+    ...open(wrote).flatMap(mention => {
+      const pair = firstWritten(mention);
+      return pair ? { said: pair.said, wrote: mention } : [];
+    }),
+  ]);
+  const unexplained = (): DraftMention[] =>
+    open(wrote).filter(
+      mention => !isJustOne(mention) && !onlyRefersBack(mention),
+    );
+  const fieldOf = new Map(equal.map(pair => [pair.said, pair.wrote.passage]));
+  // Right in one field and wrong in another.
+  const contradicted = settle(
+    pairUp(said.filter(isFirm), unexplained(), (one, other) => {
+      const alike =
+        sameUnit(one, other) &&
+        one.figure.kind === other.figure.kind &&
+        fieldOf.get(one) !== other.passage;
+      const subject = affinity(one.context, other.context);
+      return alike && subject >= (other.counts ? 4 : SAME_SUBJECT)
+        ? subject
+        : null;
+    }),
+  );
+
+  const moved = new Set(swapped.map(pair => pair.said));
+  const inPlace = (pair: Pair): boolean => !moved.has(pair.said);
+  const measured = ({ said: { figure } }: Pair): boolean =>
+    figure.kind !== 'time' && figure.kind !== 'label';
   return {
-    kept: [...equal, ...saidAgain, ...writtenAgain].filter(inPlace),
+    kept: [...equal, ...converted, ...again].filter(inPlace),
     changed: [
       ...changed,
+      ...contradicted,
       ...otherUnit.filter(pair => inPlace(pair) && !measured(pair)),
     ],
     unit: otherUnit.filter(pair => inPlace(pair) && measured(pair)),
     swapped,
-    dropped: owed().filter(mention => mention.figure.kind !== 'weekday'),
-    invented: open(wrote).filter(mention => !isJustOne(mention)),
+    dropped: missed(owed(), draft),
+    invented: unexplained(),
   };
 }
 
-/** Whether a number that the note says twice needs saying only once. */
-function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
-  if (!restates(mention, wrote) || !restates(mention, said)) return false;
-  if (mention.part.unit && !wrote.part.unit) return false;
-  const shared = textAt(wrote.passage.tokens, wrote.figure.next) === 'each';
-  return (
-    shared ||
-    mention.thing.length === 0 ||
-    said.thing.length === 0 ||
-    overlap(mention.thing, said.thing) > 0
-  );
-}
-
-/** "Install one valve" adds nothing to "install valve". */
-function isJustOne({ part, figure }: Mention): boolean {
-  return (
-    part.value === 1 &&
-    figure.kind === 'amount' &&
-    (!part.unit || dimensionOf(part.unit) === 'pack')
-  );
+function missed(unmatched: Mention[], draft: DraftPassage[]): Mention[] {
+  const singles = unmatched.some(isJustOne) ? singleThings(draft) : new Set();
+  return unmatched.filter(mention => {
+    if (
+      mention.figure.kind === 'weekday' ||
+      (mention.part.value === 0 && mention.figure.parts.length > 1)
+    )
+      return false;
+    if (!isJustOne(mention) || mention.part.unit) return true;
+    return (
+      mention.thing.length > 0 && !mention.thing.some(term => singles.has(term))
+    );
+  });
 }

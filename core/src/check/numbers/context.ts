@@ -1,75 +1,125 @@
 import type { Figure } from '../../quantities/figure';
+import { phraseTable } from '../../quantities/phrases';
 import { textAt, type Run } from '../../quantities/tokens';
-import { endsSentence } from '../../quantities/wordClasses';
+import {
+  endsSentence,
+  isContentWord,
+  isPlural,
+} from '../../quantities/wordClasses';
 import { wordSet } from '../../quantities/wordSet';
 import type { Passage } from '../passage';
 
 /** The terms around a quantity, each weighted by how closely it belongs to it. */
 export type Context = ReadonlyMap<string, number>;
 
-const OLD = wordSet(
-  'existing old current original originally not instead place than lieu was only quoted bid planned from replace',
-);
-const NEW = wordSet('new needs need wants want to with install now upgrade');
-const PAUSES = wordSet(', and plus but so then + & — while because');
-const REACH = 9;
-const NAMED = 2;
+/** Whether a quantity is what was there or what takes its place. These count as terms. */
+const ROLES = phraseTable({
+  '<old>': `existing|old|current|currently|original|originally|not|was|were|only|quoted|bid|planned|from,
+    replace|replacing|swap|remove|specified|figured|shows|showed, instead of, rather than, in place|lieu of`,
+  '<new>':
+    'new|needs|need|needed|wants|want|to|with|install|now|requires|required|should',
+});
+const PAUSES = wordSet(', and plus but so then + & — - while because whereas');
+const EXTENTS = wordSet('wide high tall deep long thick apart');
+const ROLE_REACH = 3;
+const REACH = 14;
+const WEIGHT = {
+  named: 2,
+  disputed: 0.7,
+  nextTerm: 0.88,
+  pastQuantity: 0.3,
+  pastPause: 0.3,
+  faint: 0.1,
+};
 
 export function surroundings(
   passage: Passage,
   figures: Figure[],
 ): (figure: Figure, named: Run) => Context {
   const { tokens, terms } = passage;
-  const owners = new Map<number, Figure>();
+  const inFigure = new Map<number, Figure>();
   for (const figure of figures) {
     if (figure.tentative || figure.retracted) continue;
-    for (let at = figure.first; at < figure.next; at++) owners.set(at, figure);
+    for (let at = figure.first; at < figure.next; at++)
+      inFigure.set(at, figure);
   }
 
   function spread(
     context: Map<string, number>,
-    from: number,
+    figure: Figure,
     step: 1 | -1,
+    weight = 1,
   ): void {
-    let weight = 1;
+    const from = step > 0 ? figure.next : figure.first - 1;
     for (
       let at = from;
-      Math.abs(at - from) < REACH && weight > 0.1;
+      Math.abs(at - from) < REACH && weight > WEIGHT.faint;
       at += step
     ) {
       const text = textAt(tokens, at);
       if (endsSentence(text)) return;
-      const owner = owners.get(at);
       const term = terms[at];
-      if (owner) {
-        if (owner !== owners.get(at - step)) weight *= at === from ? 0.9 : 0.5;
-      } else if (PAUSES.has(text)) weight *= 0.3;
-      else if (term) {
+      const other = inFigure.get(at);
+      if (other) {
+        // In "12 ft of 1/2 pex" both quantities are about the pex.
+        const joined =
+          inFigure.has(at - step) ||
+          (textAt(tokens, at - step) === 'of' && inFigure.has(at - 2 * step));
+        if (!joined)
+          weight *=
+            other.kind === figure.kind || other.kind !== 'label'
+              ? WEIGHT.pastQuantity
+              : 1;
+      } else if (PAUSES.has(text)) {
+        weight *= WEIGHT.pastPause;
+      } else if (term) {
         context.set(term, Math.max(weight, context.get(term) ?? 0));
-        weight *= 0.85;
+        weight *= WEIGHT.nextTerm;
       }
     }
   }
 
+  /** In "walls 2 coats ceiling 1 coat" the ceiling may belong to either number. */
+  function ownsItsThing(figure: Figure, named: Run): boolean {
+    if (named.first > figure.next || EXTENTS.has(textAt(tokens, named.first)))
+      return true;
+    const runsOn =
+      inFigure.has(named.next) ||
+      (inFigure.has(named.next + 1) &&
+        !PAUSES.has(textAt(tokens, named.next)) &&
+        !endsSentence(textAt(tokens, named.next)));
+    const counted =
+      !figure.parts[0]?.unit &&
+      isPlural(textAt(tokens, named.next - 1)) &&
+      !isPlural(textAt(tokens, figure.first - 1));
+    return (
+      !runsOn ||
+      counted ||
+      !(
+        isContentWord(tokens, figure.first - 1) ||
+        textAt(tokens, figure.first - 1) === textAt(tokens, named.next)
+      )
+    );
+  }
+
   return (figure, named) => {
     const context = new Map<string, number>();
-    for (const term of terms.slice(named.first, named.next)) {
-      if (term) context.set(term, NAMED);
+    const owns = ownsItsThing(figure, named);
+    if (owns) {
+      for (const term of terms.slice(named.first, named.next)) {
+        if (term) context.set(term, WEIGHT.named);
+      }
     }
     if (figure.tentative) return context;
-    spread(context, figure.next, 1);
-    spread(context, figure.first - 1, -1);
+    spread(context, figure, 1, owns ? 1 : WEIGHT.disputed);
+    spread(context, figure, -1);
     for (
-      let at = figure.first - 1;
-      at >= figure.first - 3 && !owners.has(at);
+      let at = figure.first;
+      at > figure.first - ROLE_REACH && !inFigure.has(at - 1);
       at--
     ) {
-      const role = OLD.has(textAt(tokens, at))
-        ? '<old>'
-        : NEW.has(textAt(tokens, at))
-          ? '<new>'
-          : null;
-      if (role) return context.set(role, 1);
+      const role = ROLES.before(tokens, at);
+      if (role) return context.set(role.tag, 1);
     }
     return context;
   };

@@ -23,7 +23,8 @@ import {
   type DraftMention,
   type Mention,
 } from './mentions';
-import { keyOf, type Pair } from './pairing';
+import type { Pair } from './pairing';
+import { priceTest } from './priceTest';
 import { chooserFor } from './readings';
 
 export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
@@ -50,8 +51,9 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
 
   const isPrice = priceTest(said);
   const result = compare(
-    said.filter(mention => mention.price?.certainty !== 'plain'),
+    said.filter(({ price }) => !price || price.certainty === 'possible'),
     wrote.filter(mention => !isPrice(mention)),
+    draft,
   );
   const carried = new Set(result.kept.map(pair => pair.said));
   const paired = (kind: 'changed' | 'unit' | 'swapped'): Finding[] =>
@@ -67,7 +69,7 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
   const carriedWhole = result.kept.filter(
     pair => !faulted.has(pair.said.figure),
   );
-  const caps = checkCaps(carriedWhole);
+  const caps = checkCaps(note, carriedWhole);
   return {
     findings: [
       ...wrote.filter(isPrice).map(mention => finding('price', null, mention)),
@@ -93,25 +95,6 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
           next: mention.price?.next ?? 0,
         }),
       ),
-  };
-}
-
-/** A draft's number is a price if it is plainly money, or stands bare where the note named that price. */
-function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
-  const named = new Set(said.filter(mention => mention.price).map(keyOf));
-  const quantities = new Set(
-    said.filter(mention => !mention.price && isFirm(mention)).map(keyOf),
-  );
-  return wrote => {
-    if (wrote.price?.certainty === 'plain') return true;
-    if (!named.has(keyOf(wrote)) || quantities.has(keyOf(wrote))) return false;
-    return (
-      wrote.price !== null ||
-      (wrote.figure.kind === 'amount' &&
-        isFirm(wrote) &&
-        !wrote.part.unit &&
-        wrote.thing.length === 0)
-    );
   };
 }
 

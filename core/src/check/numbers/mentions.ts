@@ -27,19 +27,21 @@ export function mentionsIn<In extends Passage>(
 ): Mention<In>[] {
   const { tokens } = passage;
   const contextOf = surroundings(passage, figures);
-  return figures.flatMap(figure => {
-    const named = thingRun(tokens, figure);
-    const thing = termsIn(passage, named);
-    const corrected =
-      figure.corrects &&
+  return figures.flatMap((figure, index) => {
+    // The "two" of "two 8 ft rods" counts the rods.
+    const size = figures[index + 1];
+    const sized =
+      figure.kind === 'amount' &&
       !figure.parts[0]?.unit &&
-      priceSense(tokens, figure.corrects);
-    const price =
-      priceSense(tokens, figure) ??
-      (corrected ? { ...corrected, next: figure.next } : null);
+      size?.first === figure.next &&
+      !size.tentative;
+    const named = thingRun(tokens, sized ? size : figure);
+    const thing = termsIn(passage, named);
+    const price = priceSense(tokens, figure);
     const context = contextOf(figure, named);
     const plural =
       figure.kind === 'amount' &&
+      figures[index - 1]?.next !== figure.first &&
       named.next > named.first &&
       isPlural(textAt(tokens, named.next - 1));
     return figure.parts.map(part => ({

@@ -47,7 +47,7 @@ export function pairEqualValues(
   said: Mention[],
   wrote: DraftMention[],
   score: Scorer,
-  key = keyOf,
+  key: (mention: Mention) => unknown = keyOf,
 ): Pair[] {
   const written = groupBy(wrote, key);
   return [...groupBy(said, key)].flatMap(([value, group]) =>

@@ -1,10 +1,10 @@
 import { nearby } from '../lists';
 import { sameUnit, unitsAgree } from './agreement';
 import { affinity } from './context';
-import type { Mention } from './mentions';
 import { keyOf, type Pair } from './pairing';
 
-const CLEAR_MARGIN = 0.8;
+// Unlike quantities seldom trade places, so they need more evidence.
+const MARGIN = { alike: 0.5, unlike: 2.5 };
 
 /** The pairs whose values have traded places, each now paired by what it is said of. */
 export function findSwaps(pairs: Pair[]): Pair[] {
@@ -30,16 +30,24 @@ function traded(one: Pair, other: Pair): boolean {
   if (keyOf(one.said) === keyOf(other.said)) return false;
   if (!unitsAgree(one.said, other.wrote) || !unitsAgree(other.said, one.wrote))
     return false;
+  const unitsCross =
+    sameUnit(one.said, other.wrote) && sameUnit(other.said, one.wrote);
   if (
-    !unitsAgree(one.said, one.wrote) !== !unitsAgree(other.said, other.wrote) &&
-    !(sameUnit(one.said, other.wrote) && sameUnit(other.said, one.wrote))
+    unitsCross &&
+    !sameUnit(one.said, other.said) &&
+    (one.said.counts ||
+      other.said.counts ||
+      one.said.figure.next === other.said.figure.first)
   )
-    return false;
+    return true;
+  if (!unitsAgree(one.said, one.wrote) || !unitsAgree(other.said, other.wrote))
+    return unitsCross;
+  // A count and a measure that both kept their units stayed put.
   if (
-    sameUnit(one.said, one.wrote) &&
-    one.said.part.unit &&
-    !sameUnit(one.said, other.wrote) &&
-    other.wrote.part.unit
+    [one, other].every(pair => sameUnit(pair.said, pair.wrote)) &&
+    !sameUnit(one.said, other.said) &&
+    one.said.figure.kind !== 'time' &&
+    other.said.figure.kind !== 'time'
   )
     return false;
   if (
@@ -47,23 +55,19 @@ function traded(one: Pair, other: Pair): boolean {
     (other.wrote.figure.kind === 'time')
   )
     return false;
-  const there = fit(one.said, other.wrote);
-  const back = fit(other.said, one.wrote);
-  return (
-    there + back - fit(one.said, one.wrote) - fit(other.said, other.wrote) >
-    CLEAR_MARGIN
-  );
-}
-
-function fit(said: Mention, wrote: Mention): number {
-  const unit = !unitsAgree(said, wrote)
-    ? -20
-    : said.part.unit && sameUnit(said, wrote)
-      ? 8
-      : 0;
-  return (
-    unit +
-    (said.figure.kind === wrote.figure.kind ? 4 : 0) +
-    affinity(said.context, wrote.context)
-  );
+  if (
+    [one, other].some(pair => pair.said.counts) &&
+    [one, other].some(pair => !Number.isInteger(pair.said.part.value))
+  )
+    return false;
+  const crossed =
+    affinity(one.said.context, other.wrote.context) +
+    affinity(other.said.context, one.wrote.context);
+  const straight =
+    affinity(one.said.context, one.wrote.context) +
+    affinity(other.said.context, other.wrote.context);
+  const alike =
+    one.wrote.figure.kind === other.wrote.figure.kind &&
+    (one.wrote.figure.kind === 'time' || sameUnit(one.wrote, other.wrote));
+  return crossed - straight > (alike ? MARGIN.alike : MARGIN.unlike);
 }

@@ -1,0 +1,107 @@
+import { textAt } from '../../quantities/tokens';
+import { dimensionOf } from '../../quantities/units';
+import { wordSet } from '../../quantities/wordSet';
+import { termsIn, type Passage } from '../passage';
+import { overlap } from '../terms';
+import { restates, unitsAgree } from './agreement';
+import type { DraftMention, Mention } from './mentions';
+import { plausible, type Pair } from './pairing';
+
+const SINGLES_OUT = wordSet('a an another the this that');
+const SHARES = wordSet('each both apiece');
+const NAME_REACH = 5;
+
+/** Whether a number that the note says twice needs saying only once. */
+export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
+  if (!restates(mention, wrote) || !restates(mention, said)) return false;
+  if (mention.part.unit && !wrote.part.unit) return false;
+  if (
+    mention.thing.length === 0 ||
+    said.thing.length === 0 ||
+    overlap(mention.thing, said.thing) > 0
+  )
+    return true;
+  if (
+    /^(the|those|these|all|that)$/.test(
+      textAt(mention.passage.tokens, mention.figure.first - 1),
+    )
+  )
+    return true;
+  // "Two coats on the walls and ceiling".
+  const following = wrote.passage.tokens.slice(
+    wrote.figure.next,
+    wrote.figure.next + NAME_REACH,
+  );
+  return (
+    following.some(token => SHARES.has(token.text)) ||
+    (!mention.counts &&
+      mention.thing.some(term => wrote.context.has(term)) &&
+      textAt(mention.passage.tokens, mention.figure.next) !== 'of')
+  );
+}
+
+/** Whether a draft's second mention of a number is about the same thing as its first. */
+export function repeats(mention: DraftMention, { said, wrote }: Pair): boolean {
+  if (!plausible(said, mention) || !unitsAgree(wrote, mention)) return false;
+  const countsAnotherThing =
+    mention.counts &&
+    wrote.counts &&
+    mention.passage === wrote.passage &&
+    mention.thing.length > 0 &&
+    overlap(mention.thing, [...said.thing, ...wrote.thing]) === 0 &&
+    !/^(the|those|these|all)$/.test(
+      textAt(mention.passage.tokens, mention.figure.first - 1),
+    ) &&
+    said.thing.length > 0;
+  return (
+    !countsAnotherThing && (restates(said, mention) || restates(wrote, mention))
+  );
+}
+
+/** "One valve" says no more than "a valve". */
+export function isJustOne({ part, figure }: Mention): boolean {
+  return (
+    part.value === 1 &&
+    figure.kind === 'amount' &&
+    (!part.unit || dimensionOf(part.unit) === 'pack')
+  );
+}
+
+/** The terms that a text names as single things: "a glass shelf". */
+export function singleThings(passages: Passage[]): Set<string> {
+  return new Set(
+    passages.flatMap(passage =>
+      passage.tokens.flatMap((token, at) => {
+        if (!SINGLES_OUT.has(token.text)) return [];
+        const named = passage.tokens.slice(at + 1, at + 1 + NAME_REACH);
+        const plural = named.findIndex(each => /[^s]s$/.test(each.text));
+        return termsIn(passage, {
+          first: at + 1,
+          next: at + 1 + (plural < 0 ? NAME_REACH : plural - 1),
+        });
+      }),
+    ),
+  );
+}
+
+/** A number that a writer adds for the grammar's sake: "the two rooms", "a second visit". */
+export function onlyRefersBack({
+  figure,
+  part,
+  passage,
+}: DraftMention): boolean {
+  if (figure.kind === 'ordinal')
+    return (
+      part.value === 2 &&
+      textAt(passage.tokens, figure.first - 1) === 'a' &&
+      textAt(passage.tokens, figure.next) !== 'coat'
+    );
+  return (
+    part.value === 2 &&
+    !part.unit &&
+    figure.kind === 'amount' &&
+    /^(the|these)$/.test(textAt(passage.tokens, figure.first - 1)) &&
+    passage.tokens[figure.next]?.gap !== 'hyphen' &&
+    passage.field !== 'scope'
+  );
+}
