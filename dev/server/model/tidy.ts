@@ -1,14 +1,77 @@
-import type { Draft, DraftRequest } from '@sayslip/core';
+import {
+  checkDraft,
+  LIMITS,
+  readQuantities,
+  type Draft,
+  type DraftRequest,
+} from '@sayslip/core';
+import { clausesOf, type Clause } from './clauses';
+import { factsIn, maskQuantities } from './masking';
+import { asWriting } from './speech';
+import { titleOf } from './title';
+import { capitalized, forCustomer, isChatter } from './wording';
 
-export function withoutAQuantity(note: string): string {
-  return note.replace(/\d+ \w+/, '');
+const APPROVAL_WORDING: Record<DraftRequest['type'], string> = {
+  changeOrder: 'I approve the extra work described above.',
+  tm: 'I confirm the work, time and materials described above.',
+};
+
+function without(text: string, span?: { start: number; end: number }): string {
+  return span
+    ? text.slice(0, span.start).trimEnd() + text.slice(span.end)
+    : text;
 }
 
-export function tidy({ roughNote }: DraftRequest): Draft {
-  return {
-    title: 'Extra work',
-    scope: roughNote,
-    reason: '',
-    approvalWording: 'I approve the extra work described above.',
-  };
+/** Drops a measurement if the note has one, and else its first quantity. */
+export function withoutAQuantity(note: string): string {
+  const needed = readQuantities(note).filter(
+    ({ kind, retracted }) => kind !== 'price' && !retracted,
+  );
+  return without(note, needed.find(({ unit }) => unit) ?? needed[0]);
+}
+
+/** Rewording can make a number read as a price, which the server would refuse. */
+function withoutForbiddenWords(note: string, draft: Draft): Draft {
+  const span = checkDraft(note, draft).findings.find(
+    ({ kind }) => kind === 'price' || kind === 'legal',
+  )?.draft;
+  return span
+    ? withoutForbiddenWords(note, {
+        ...draft,
+        [span.field]: without(draft[span.field], span),
+      })
+    : draft;
+}
+
+export function tidy({ type, roughNote }: DraftRequest): Draft {
+  const { masked, unmask } = maskQuantities(roughNote);
+  const clauses = clausesOf(asWriting(masked)).flatMap(({ text, after }) => {
+    const reworded = forCustomer(text);
+    const idle =
+      isChatter(text) && factsIn(unmask(reworded)).findings.length === 0;
+    return idle || !/[\p{L}\d]/u.test(reworded)
+      ? []
+      : { text: reworded, after };
+  });
+  const work = clauses.filter(({ after }) => after !== 'because');
+
+  function prose(parts: Clause[]): string {
+    const joined = parts.map(({ text, after }, index) =>
+      after === 'comma' && index > 0
+        ? `, ${unmask(text)}`
+        : `. ${capitalized(unmask(text))}`,
+    );
+    return `${joined.join('')}.`.slice(2);
+  }
+
+  const draft = withoutForbiddenWords(roughNote, {
+    title: capitalized(titleOf(work.map(({ text }) => text))).slice(
+      0,
+      LIMITS.shortText,
+    ),
+    scope: prose(work),
+    reason: prose(clauses.filter(({ after }) => after === 'because')),
+    approvalWording: APPROVAL_WORDING[type],
+  });
+  return { ...draft, scope: draft.scope || 'Extra work as discussed on site.' };
 }
