@@ -1,4 +1,3 @@
-import { X509Certificate } from 'node:crypto';
 import { tierOfProduct } from '@sayslip/core';
 import {
   InvalidReceipt,
@@ -14,7 +13,7 @@ import {
   type Environment,
   type Transaction,
 } from './payloads';
-import { openSigned } from './signature';
+import { openSigned, signingKeysUnder } from './signature';
 import { fetchStatus, type AppStoreKey } from './statuses';
 
 export interface AppStoreOptions extends AppStoreKey {
@@ -28,8 +27,8 @@ export interface AppStoreOptions extends AppStoreKey {
 
 export function createAppStore(options: AppStoreOptions): Store {
   const { bundleId, appId, urls, now } = options;
-  const root = new X509Certificate(options.rootCertificate);
-  const open = (jws: string): Promise<unknown> => openSigned(jws, root, now());
+  const keys = signingKeysUnder(options.rootCertificate);
+  const open = (jws: string): Promise<unknown> => openSigned(jws, keys, now());
 
   async function openTransaction(jws: string): Promise<Transaction> {
     const fields = transactionSchema.safeParse(await open(jws)).data;

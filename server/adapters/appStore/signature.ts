@@ -34,35 +34,45 @@ function validAt(certificate: X509Certificate, time: number): boolean {
   );
 }
 
-/** The chain's own third certificate is never trusted: `root` takes its place. */
-export function signingKeyOf(
-  chain: unknown,
-  root: X509Certificate,
-  signedAt: number,
-): KeyObject {
-  const [first, second] = chainSchema.parse(chain);
-  const [leaf, authority] = [parseCertificate(first), parseCertificate(second)];
-  const trusted =
-    issuedBy(authority, root) &&
-    authority.ca &&
-    issuedBy(leaf, authority) &&
-    marked(authority, RECEIPT_AUTHORITY) &&
-    marked(leaf, RECEIPT_SIGNER) &&
-    [leaf, authority, root].every(each => validAt(each, signedAt));
-  if (!trusted) throw new Error('The certificate chain is not trusted.');
-  return leaf.publicKey;
+export type SigningKeys = (chain: unknown, signedAt: number) => KeyObject;
+
+/** Gives the key of a chain that leads to the root. A chain's own third certificate is ignored. */
+export function signingKeysUnder(rootCertificate: string): SigningKeys {
+  const root = new X509Certificate(rootCertificate);
+  // Apple signs with one chain for months, and checking it is most of a receipt's cost.
+  const proven = new Set<string>();
+
+  return (chain, signedAt) => {
+    const [first, second] = chainSchema.parse(chain);
+    const leaf = parseCertificate(first);
+    const authority = parseCertificate(second);
+    const name = leaf.fingerprint256 + authority.fingerprint256;
+    const trusted =
+      proven.has(name) ||
+      (issuedBy(authority, root) &&
+        authority.ca &&
+        issuedBy(leaf, authority) &&
+        marked(authority, RECEIPT_AUTHORITY) &&
+        marked(leaf, RECEIPT_SIGNER));
+    if (!trusted) throw new Error('The certificate chain is not trusted.');
+    proven.add(name);
+    if (![leaf, authority, root].every(each => validAt(each, signedAt))) {
+      throw new Error('A certificate was not valid at the time of signing.');
+    }
+    return leaf.publicKey;
+  };
 }
 
 /** The payload of a JWS that the App Store signed. */
 export async function openSigned(
   jws: string,
-  root: X509Certificate,
+  keyOf: SigningKeys,
   now: Date,
 ): Promise<unknown> {
   try {
     const payload = decodeJwt(jws);
     const signedAt = datedSchema.parse(payload).signedDate ?? now.getTime();
-    await compactVerify(jws, ({ x5c }) => signingKeyOf(x5c, root, signedAt), {
+    await compactVerify(jws, ({ x5c }) => keyOf(x5c, signedAt), {
       algorithms: ['ES256'],
     });
     return payload;
