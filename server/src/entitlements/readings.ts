@@ -41,10 +41,10 @@ export async function askStore(
     const subscription = await answer;
     return subscription && { store, readNumber, subscription };
   } catch (err) {
+    log.warn({ err, store }, 'the store confirmed no subscription');
     if (err instanceof InvalidReceipt) {
       throw new ApiError(400, 'receipt_invalid', err.message);
     }
-    log.warn({ err, store }, 'the store gave no usable answer');
     const message = "The store can't confirm the purchase yet. Try again.";
     throw new ApiError(503, 'store_unreachable', message);
   }
@@ -94,8 +94,7 @@ export async function applyReading(
   return owner;
 }
 
-/** Brings a row up to date. If the store gives no answer the row stands, and falls due again. */
-export async function reread(
+async function updateRow(
   context: Context,
   row: SubscriptionRow,
 ): Promise<void> {
@@ -110,4 +109,11 @@ export async function reread(
     if (!(error instanceof ApiError)) throw error;
     await amendRow(db, row, { check_at: nextCheckAfterFailure(row, now()) });
   }
+}
+
+/** Never rejects. If the store gives no answer the row stands, and falls due again. */
+export function reread(context: Context, row: SubscriptionRow): Promise<void> {
+  return updateRow(context, row).catch(err => {
+    context.log.error({ err }, 'a subscription was not updated');
+  });
 }

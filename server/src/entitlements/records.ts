@@ -3,7 +3,7 @@ import { idSchema, type StoreName } from '@sayslip/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/tables';
 import type { Context } from './context';
-import { nextCheck, wasPaidFor } from './rules';
+import { nextCheck } from './rules';
 import type { Subscription } from './store';
 import type { SubscriptionRow } from './tables';
 
@@ -136,7 +136,7 @@ export function saveReading(
       .onConflict(row => row.columns(['store', 'id']).doUpdateSet(standing))
       .execute();
 
-    if (previousId && wasPaidFor(subscription.state)) {
+    if (previousId && subscription.state === 'live') {
       const retired = { state: 'replaced', check_at: null } as const;
       const keys = [keyOf(store, previousId)];
       await trx

@@ -16,7 +16,7 @@ function grants(row: SubscriptionRow, now: Date): row is GrantingRow {
   );
 }
 
-export function wasPaidFor(state: SubscriptionRow['state']): boolean {
+function wasPaidFor(state: SubscriptionRow['state']): boolean {
   return state === 'live' || state === 'held' || state === 'ended';
 }
 

@@ -38,7 +38,7 @@ export interface Entitlements {
 }
 
 export function createEntitlements(context: Context): Entitlements {
-  const { db, now, log } = context;
+  const { db, now } = context;
   const underWay = new Map<string, Promise<void>>();
 
   /** Callers share one read and its one short wait. */
@@ -46,11 +46,7 @@ export function createEntitlements(context: Context): Entitlements {
     const name = `${row.store}:${row.id}`;
     const wait =
       underWay.get(name) ??
-      waitBriefly(
-        reread(context, row)
-          .catch(err => log.error({ err }, 'a subscription was not updated'))
-          .finally(() => underWay.delete(name)),
-      );
+      waitBriefly(reread(context, row).finally(() => underWay.delete(name)));
     underWay.set(name, wait);
     return wait;
   }
