@@ -27,7 +27,7 @@ export function styleSheet(page: PrintJob['page'], footer: string): Html {
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 10pt/1.4 ${font}; font-variant-ligatures: none; color: ${INK}; word-break: break-word; }
+body { padding: 0 1pt; font: 10pt/1.4 ${font}; font-variant-ligatures: none; color: ${INK}; word-break: break-word; }
 table { width: 100%; border-collapse: collapse; }
 td, th { vertical-align: top; text-align: left; }
 tr, .totals, .approval { break-inside: avoid; }
@@ -86,14 +86,14 @@ h2, h3, thead { break-after: avoid; }
 .page-head { margin-bottom: 12pt; border-bottom: 2pt solid ${ACCENT}; }
 .page-head td { padding-bottom: 5pt; vertical-align: baseline; }
 .reply, .photos { table-layout: fixed; }
-.reply img, .photos img { display: block; max-width: 100%; outline: 0.5pt solid ${RULE}; outline-offset: -0.5pt; }
+.reply img, .photos img { display: block; max-width: 100%; }
 .reply p + p { margin-top: 8pt; }
 .reply.of-2 .record { width: 140pt; }
 .reply.of-3 .record { width: 96pt; font-size: 9pt; }
 .screenshot { padding-left: 6pt; }
-.screenshot img { max-height: 600pt; margin-left: auto; }
-.photos td { height: 308pt; padding-right: 6pt; font-size: 8.5pt; line-height: 1.25; }
-.photos td + td { padding: 0 0 0 6pt; }
+.screenshot img { max-height: 600pt; border: 0.5pt solid ${RULE}; }
+.photos td { height: 308pt; padding: 0 6pt 6pt 0; font-size: 8.5pt; line-height: 1.25; }
+.photos td + td { padding: 0 0 6pt 6pt; }
 .photos img { max-height: 274pt; margin-bottom: 4pt; }
 .photos .wordy img { max-height: 190pt; }
 
