@@ -46,6 +46,8 @@ export interface AccountDisk {
 const isPresent = <Value>(value: Value | null): value is Value =>
   value !== null;
 
+const idInKey = (key: string): string => key.slice(key.lastIndexOf('/') + 1);
+
 export async function openAccountDisk(
   storage: KeyValueStore,
 ): Promise<AccountDisk> {
@@ -67,13 +69,22 @@ export async function openAccountDisk(
   const photosToSettle = new Set(await readAll<string>(keysOf('settle/')));
 
   const newestFirst = keysOf('summary/').sort().reverse();
-  const summaryKeys = new Map(
-    newestFirst.map(key => [key.slice(key.lastIndexOf('/') + 1), key]),
-  );
+  const summaryKeys = new Map(newestFirst.map(key => [idInKey(key), key]));
   const pages = [
     newestFirst.slice(0, FIRST_PAGE),
     ...inBatches(newestFirst.slice(FIRST_PAGE)),
   ];
+
+  async function readSummaries(keys: string[]): Promise<TicketSummary[]> {
+    const summaries = await buffer.read<TicketSummary>(keys);
+    // A kill during a removal leaves an empty key, which must not pass for the ticket's own.
+    keys.forEach((key, place) => {
+      const id = idInKey(key);
+      if (summaries[place]) summaryKeys.set(id, key);
+      else if (summaryKeys.get(id) === key) summaryKeys.delete(id);
+    });
+    return summaries.filter(isPresent);
+  }
 
   function removeSummary(id: string): void {
     const key = summaryKeys.get(id);
@@ -83,7 +94,7 @@ export async function openAccountDisk(
 
   return {
     atStart: { account, outbox },
-    summaryPages: pages.map(keys => () => readAll<TicketSummary>(keys)),
+    summaryPages: pages.map(keys => () => readSummaries(keys)),
     counters: () => counters,
     setCounters(changes) {
       counters = { ...counters, ...changes };

@@ -4,7 +4,7 @@ const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** Runs one kind of background work, never twice at once, and again with backoff until it succeeds. */
 export interface Lane {
-  /** Runs once typing has paused. A retry that is already waiting keeps its time. */
+  /** Runs once typing has paused, however long a failing item has made the retries. */
   runSoon(): void;
   /** Resolves when a run that began after this call has ended, well or not. */
   runNow(): Promise<void>;
@@ -19,7 +19,6 @@ export function createLane(
   let running: Promise<void> = Promise.resolve();
   let waiting: Promise<void> | null = null;
   let failures = 0;
-  let retryIsWaiting = false;
   let stopped = false;
 
   function schedule(delayMs: number): void {
@@ -29,7 +28,6 @@ export function createLane(
 
   async function run(): Promise<void> {
     waiting = null;
-    retryIsWaiting = false;
     clearTimeout(timer);
     if (stopped || !canRun()) return;
     try {
@@ -42,7 +40,6 @@ export function createLane(
           (0.75 + Math.random() / 2),
       );
       failures += 1;
-      retryIsWaiting = true;
     }
   }
 
@@ -53,9 +50,7 @@ export function createLane(
 
   return {
     runNow,
-    runSoon() {
-      if (!retryIsWaiting) schedule(SETTLE_MS);
-    },
+    runSoon: () => schedule(SETTLE_MS),
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -1,7 +1,8 @@
 import type { OutboxItem, Outgoing } from '../../models/outbox';
-import { isFinal, isUnreachable, refusalOf } from '../../services/http';
+import { isFinal, refusalOf } from '../../services/http';
 import { save } from '../saving';
 import type { LaneName, RootState, Thunk } from '../types';
+import { throwIfOutage } from './outage';
 import { itemSent, itemsQueued } from './slice';
 
 const LANE_OF: Record<Outgoing['kind'], LaneName> = {
@@ -40,7 +41,7 @@ export const sendQueued =
     lane: LaneName,
     send: (item: OutboxItem) => Thunk<Promise<void>>,
   ): Thunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { api }) => {
     let allSent = true;
     for (const id of Object.keys(getState().sync.outbox)) {
       const item = getState().sync.outbox[id];
@@ -48,7 +49,7 @@ export const sendQueued =
       try {
         await dispatch(send(item));
       } catch (error) {
-        if (isUnreachable(error)) throw error;
+        await throwIfOutage(api, error);
         const refusal = refusalOf(error);
         if (!refusal || !isFinal(refusal)) allSent = false;
         else if (isLatest(getState(), item))

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { OutboxItem } from '../../models/outbox';
-import { isUnreachable } from '../../services/http';
 import { downloadPhoto, uploadPhoto } from '../../services/photos';
 import { saveOrThrow } from '../saving';
 import type { RootState, Thunk } from '../types';
-import { markSent, sendQueued } from './outbox';
+import { throwIfOutage } from './outage';
+import { enqueue, markSent, sendQueued } from './outbox';
 import { photoArrived } from './slice';
 
 const selectImagesInUse = createSelector(
@@ -48,19 +48,34 @@ const settle =
     if (inUse === isInUse()) disk.setPhotoToSettle(id, false);
   };
 
+export const queueEveryPhoto =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { photos }) => {
+    for (const id of selectImagesInUse(getState())) {
+      if (id && (await photos.locate(id)))
+        dispatch(enqueue({ kind: 'photo', id }));
+    }
+  };
+
 export const syncPhotos =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { disk }) => {
-    let allDone = await dispatch(sendQueued('photos', upload));
+  async (dispatch, _getState, { api, disk }) => {
+    const uploadAll = (): Promise<boolean> =>
+      dispatch(sendQueued('photos', upload));
+    let allUploaded = await uploadAll();
+    let allSettled = true;
     for (const id of [...disk.photosToSettle].reverse()) {
       try {
         await dispatch(settle(id));
       } catch (error) {
-        if (isUnreachable(error)) throw error;
+        await throwIfOutage(api, error);
         // Most often the device that took the photo has not uploaded it yet.
-        allDone = false;
+        allSettled = false;
       }
+      // Fetching years of photos takes hours, and one taken meanwhile exists nowhere else.
+      allUploaded &&= await uploadAll();
     }
     await dispatch(saveOrThrow());
-    if (!allDone) throw new Error('Some photos are still waiting');
+    if (!allUploaded || !allSettled)
+      throw new Error('Some photos are still waiting');
   };

@@ -1,10 +1,11 @@
 import type { Ticket } from '@sayslip/core';
-import type { OutboxItem } from '../../models/outbox';
+import { PROFILE_ID, type OutboxItem } from '../../models/outbox';
 import { deleteTicket, getChanges, putTicket } from '../../services/tickets';
 import { saveOrThrow } from '../saving';
 import { stageTickets } from '../tickets/staging';
 import type { Thunk } from '../types';
-import { isLatest, markSent, sendQueued } from './outbox';
+import { enqueue, isLatest, markSent, sendQueued } from './outbox';
+import { queueEveryPhoto } from './photos';
 import { statusChanged } from './slice';
 
 /** Takes the server's word for every ticket that has nothing unsent. */
@@ -38,11 +39,26 @@ const push =
       dispatch(held ? adopt([held], []) : adopt([], [item.id]));
   };
 
+/** Queued tickets are safe from the pull that follows, and merging makes a repeat harmless. */
+const queueEverything =
+  (): Thunk<Promise<void>> => async (dispatch, getState) => {
+    await dispatch(queueEveryPhoto());
+    dispatch(enqueue({ kind: 'profile', id: PROFILE_ID }));
+    for (const { id } of getState().tickets.summaries)
+      dispatch(enqueue({ kind: 'ticket', id }));
+  };
+
 const pull =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, { api, disk }) => {
     for (let more = true; more;) {
       const page = await getChanges(api, disk.counters().cursor);
+      // The count runs backwards only when the server was restored from a backup.
+      if (page.cursor < disk.counters().cursor) {
+        await dispatch(queueEverything());
+        disk.setCounters({ cursor: 0 });
+        continue;
+      }
       dispatch(adopt(page.tickets, page.deleted));
       disk.setCounters({
         cursor: page.cursor,
