@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { BLANK_PROFILE, deletedVersionOf, LIMITS } from '@sayslip/core';
 import { removeUnusedPhotos } from '../../server/src/photos';
 import { DAY } from '../../server/src/time';
@@ -160,6 +161,25 @@ describe('uploading', () => {
     expect(reply.status).toBe(500);
     expect((await download(id)).status).toBe(404);
   });
+});
+
+test('a shutdown waits for a download, and no longer', async () => {
+  const id = randomUUID();
+  await upload(id);
+  const file = new PassThrough();
+  const closing = await startTestServer({
+    databaseUrl: server.databaseUrl,
+    photos: { ...server.deps.photos, read: async () => file },
+  });
+  file.write(TINY_PNG.subarray(0, 8));
+  const reply = await fetch(`${closing.url}/photos/${id}`, {
+    headers: { authorization: `Bearer ${user.token}` },
+  });
+  const closed = closing.close();
+  await until(() => !closing.app.server.listening);
+  file.end(TINY_PNG.subarray(8));
+  expect(Buffer.from(await reply.arrayBuffer())).toEqual(TINY_PNG);
+  await closed;
 });
 
 describe('clearing away', () => {

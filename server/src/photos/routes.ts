@@ -47,6 +47,10 @@ export function photoRoutes(app: App, deps: Deps): void {
           404: errorSchema,
         },
       },
+      // A download that began before a shutdown would keep its connection, and the server, alive.
+      async onResponse() {
+        if (!app.server.listening) app.server.closeIdleConnections();
+      },
     },
     async ({ userId, params }, reply) => {
       const { type, bytes, stream } = await openPhoto(deps, userId, params.key);
