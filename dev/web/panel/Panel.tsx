@@ -61,7 +61,7 @@ export function Panel(): ReactNode {
           </div>
         </Section>
         <Outbox app={app} />
-        {status && <Model key={status.modelMode} mode={status.modelMode} />}
+        {status && <Model mode={status.modelMode} />}
         {app && <Store app={app} />}
         <StandIns status={status} />
       </aside>

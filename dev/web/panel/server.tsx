@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { devServer } from '../devServer';
 import { Choice, Section } from './parts';
 import { usePolled } from './usePolled';
@@ -41,19 +41,14 @@ export function Mailbox(): ReactNode {
 }
 
 export function Model({ mode }: { mode: ModelMode }): ReactNode {
-  const [chosen, setChosen] = useState(mode);
-
-  function choose(next: ModelMode): void {
-    setChosen(next);
-    devServer.put('/model', { mode: next }).catch(() => setChosen(mode));
-  }
+  const choose = (next: ModelMode) => devServer.put('/model', { mode: next });
 
   return (
     <Section title="Stand-in model">
       <Choice
         label="Model mode"
         options={MODEL_MODES}
-        value={chosen}
+        value={mode}
         onChange={choose}
       />
     </Section>

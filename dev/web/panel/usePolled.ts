@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-const PAUSE_MS = 700;
+const PAUSE_MS = 400;
 
 /** The latest answer of `read`; undefined before the first, and while it fails. */
 export function usePolled<Value>(
