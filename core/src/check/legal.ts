@@ -3,7 +3,7 @@ import { LEGAL_WORDING, SPOKEN_TERMS } from './legalTerms';
 import { draftSpan, type DraftPassage, type Passage } from './passage';
 import type { Finding } from './types';
 
-/** Legal wording on a topic that the note never raised. */
+/** Legal wording, or an overtime rate, on a topic that the note never raised. */
 export function checkLegal(note: Passage, draft: DraftPassage[]): Finding[] {
   const written = draft.flatMap(field =>
     findPhrases(LEGAL_WORDING, field.tokens)
@@ -19,5 +19,9 @@ export function checkLegal(note: Passage, draft: DraftPassage[]): Finding[] {
   );
   return written
     .filter(({ topic }) => !raised.has(topic))
-    .map(({ span }) => ({ kind: 'legal', note: null, draft: span }));
+    .map(({ topic, span }) => ({
+      kind: topic === 'overtime' ? 'price' : 'legal',
+      note: null,
+      draft: span,
+    }));
 }

@@ -9,7 +9,7 @@ export const SYNONYMS = `
   drywall|sheetrock|rock|plasterboard|gyprock|gib plywood|ply radiator|rad dehumidifier|dehu
   capacitor|cap thermostat|stat|tstat refrigerator|fridge galvanized|galv|galvanised
   baseboard|skirting molding|moulding mold|mould cabinet|cab|cupboard counter|countertop|worktop|benchtop
-  faucet|tap spigot|bib|bibb toilet|wc|loo detector|alarm|smoke downspout|downpipe|leader
+  faucet|tap spigot|bib|bibb toilet|wc|loo detector|alarm co|carbon|monoxide downspout|downpipe|leader
   wide|width tall|high|height deep|depth long|length thick|thickness apart|spaced|spacing|centres|centers|oc
   labor|labour wire|cable|romex|wiring pipe|piping|tubing move|relocate|shift replace|swap
   remove|demo|demolition|removal haul|disposal|dispose repair|fix paint|repaint caulk|recaulk

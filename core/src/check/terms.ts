@@ -1,4 +1,4 @@
-import { isGrammarWord } from '../quantities/wordClasses';
+import { isGrammarWord, PLACES } from '../quantities/wordClasses';
 import type { Token } from '../quantities/tokens';
 import { wordList, wordSet } from '../quantities/wordSet';
 import { SYNONYMS } from './synonyms';
@@ -33,8 +33,18 @@ const MEANINGS = new Map(
 export function termOf({ kind, text }: Token): string {
   if (kind !== 'word' || isGrammarWord(text) || EMPTY_WORDS.has(text))
     return '';
-  const root = stem(text);
+  return meaningOf(text);
+}
+
+function meaningOf(word: string): string {
+  const root = stem(word);
   return MEANINGS.get(root) ?? root;
+}
+
+const PLACE_TERMS = new Set([...PLACES].map(meaningOf));
+
+export function isPlaceTerm(term: string): boolean {
+  return PLACE_TERMS.has(term);
 }
 
 export function overlap(

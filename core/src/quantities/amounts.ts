@@ -27,9 +27,16 @@ export function readAmounts(tokens: Tokens, first: number): Readings | null {
     asThousands(whole),
     asPair(tokens, whole),
     asPieces(whole),
+    asGrouped(tokens, whole),
+    asYear(tokens, whole),
   ].flatMap(other => (other ? [[other]] : []));
   const pitch = /^(pitch|slope)$/.test(textAt(tokens, whole.next));
-  if (split && halves && (pitch || countsSizedThings(tokens, whole)))
+  if (
+    split &&
+    halves &&
+    (pitch ||
+      (namesASize(tokens, whole) && thingOf(tokens, whole).some(isPlural)))
+  )
     return [split, [whole]];
   const thousands =
     whole.parts[0] && whole.parts[0].value < 1000 && asThousands(whole);
@@ -100,23 +107,27 @@ function readSplit(
       : firstWord && { value: firstWord, next: first + 1 };
   const rest =
     count && (readHalves(tokens, count.next) ?? readNumber(tokens, count.next));
-  return count && rest
-    ? [
-        figureOf('amount', [{ ...count, unit: null, first }]),
-        build(tokens, count.next, rest),
-      ]
-    : null;
+  if (!count || !rest) return null;
+  // "One twenty amp breaker" may become "a 20-amp breaker".
+  const tentative =
+    count.value === 1 &&
+    rest.value >= 10 &&
+    namesASize(tokens, whole) &&
+    thingOf(tokens, whole).length > 0;
+  return [
+    { ...figureOf('amount', [{ ...count, unit: null, first }]), tentative },
+    build(tokens, count.next, rest),
+  ];
 }
 
-function countsSizedThings(tokens: Tokens, whole: Figure): boolean {
+function namesASize(tokens: Tokens, whole: Figure): boolean {
   const unit = whole.parts[0]?.unit;
   return (
     Boolean(unit) &&
     unit !== 'V' &&
     unit !== 'mm' &&
     unit !== 'mil' &&
-    !isPlural(textAt(tokens, whole.next - 1)) &&
-    thingOf(tokens, whole).some(isPlural)
+    !isPlural(textAt(tokens, whole.next - 1))
   );
 }
 
@@ -153,4 +164,36 @@ function asPieces(figure: Figure): Figure | null {
     part => part.pieces?.filter(piece => piece.value > 0) ?? part,
   );
   return parts.length > figure.parts.length ? { ...figure, parts } : null;
+}
+
+/** "1.200 mm" has a thousands separator in much of the world. */
+function asGrouped(tokens: Tokens, figure: Figure): Figure | null {
+  if (
+    figure.parts.length > 1 ||
+    !/^[1-9]\d{0,2}\.\d{3}$/.test(textAt(tokens, figure.first))
+  )
+    return null;
+  return {
+    ...figure,
+    parts: figure.parts.map(part => ({ ...part, value: part.value * 1000 })),
+  };
+}
+
+/** "A '98", "the seventies", "built in sixty two". */
+function asYear(tokens: Tokens, figure: Figure): Figure | null {
+  const [part, second] = figure.parts;
+  if (
+    !part ||
+    second ||
+    part.unit ||
+    part.value >= 100 ||
+    !/^('|the|in|from|since|a|early|late)$/.test(
+      textAt(tokens, figure.first - 1),
+    )
+  )
+    return null;
+  return {
+    ...figure,
+    parts: [{ ...part, value: part.value + (part.value < 20 ? 2000 : 1900) }],
+  };
 }

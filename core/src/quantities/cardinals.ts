@@ -23,7 +23,10 @@ export function readCardinal(tokens: Tokens, at: number): Cardinal | null {
 function readHundreds(tokens: Tokens, at: number): Cardinal | null {
   const head = readMultiplier(tokens, at);
   if (!head) return null;
-  if (textAt(tokens, head.next) !== 'hundred')
+  if (
+    textAt(tokens, head.next) !== 'hundred' ||
+    (tokens[at]?.kind === 'digits' && leansRight(tokens, head.next))
+  )
     return withDecimals(head, tokens);
   const hundreds = { value: head.value * 100, next: head.next + 1 };
   const rest = readPlain(tokens, afterAnd(tokens, hundreds.next));

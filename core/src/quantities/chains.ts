@@ -2,7 +2,7 @@ import type { Cardinal } from './cardinals';
 import { figureOf, type Figure, type Part } from './figure';
 import { measure } from './measures';
 import { readHalves, readNumber, readOrdinal } from './numbers';
-import { PLURAL_NUMBERS, SOUNDALIKES } from './numberWords';
+import { SOUNDALIKES } from './numberWords';
 import { readTime } from './times';
 import { textAt, type Tokens } from './tokens';
 import { wordSet } from './wordSet';
@@ -67,7 +67,7 @@ function readPart(
 
 function readSpokenSide(tokens: Tokens, at: number): Cardinal | null {
   const word = textAt(tokens, at);
-  const value = PLURAL_NUMBERS.get(word) ?? SOUNDALIKES.get(word);
+  const value = SOUNDALIKES.get(word);
   return value && textAt(tokens, at - 1) === 'by'
     ? { value, next: at + 1 }
     : null;

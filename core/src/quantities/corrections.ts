@@ -32,7 +32,7 @@ export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
     const unfinished =
       !unitOf(previous) &&
       previous.kind === right.kind &&
-      cue === 'tight' &&
+      cue !== 'loose' &&
       onlyFiller(tokens, previous.next, previous.next + 1) &&
       Number.isInteger(previous.parts[0]?.value);
     const wrong =
@@ -43,7 +43,12 @@ export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
         : unfinished
           ? previous
           : (alike ?? previous);
-    if (!wrong || sameValues(wrong, right)) return;
+    if (
+      !wrong ||
+      sameValues(wrong, right) ||
+      (cue !== 'sure' && !comparable(wrong, right))
+    )
+      return;
     retracted.add(wrong);
     inherited.set(right, wrong);
   });
@@ -66,7 +71,7 @@ function cueBetween(
   tokens: Tokens,
   left: Figure,
   right: Figure,
-): 'tight' | 'loose' | null {
+): 'sure' | 'tight' | 'loose' | null {
   const last = Math.min(right.first, left.next + FARTHEST_BEFORE + 1);
   let found: 'loose' | null = null;
   for (let at = left.next; at < last; at++) {
@@ -77,7 +82,8 @@ function cueBetween(
       onlyFiller(tokens, left.next, at) &&
       textAt(tokens, right.first - 1) === textAt(tokens, left.first - 1) &&
       right.first - cue.next <= 4;
-    if (cue.tag === 'sure' || restarts) return 'tight';
+    if (cue.tag === 'sure') return 'sure';
+    if (restarts) return 'tight';
     const leadsStraightOn = onlyFiller(tokens, cue.next, right.first);
     if (
       leadsStraightOn &&
@@ -133,5 +139,14 @@ function sameValues(left: Figure, right: Figure): boolean {
   return (
     sameMeasure(left, right) &&
     left.parts.every((part, index) => part.value === right.parts[index]?.value)
+  );
+}
+
+/** A slip is seldom far from what was meant. */
+function comparable(left: Figure, right: Figure): boolean {
+  const ratio = (left.parts[0]?.value ?? 0) / (right.parts[0]?.value ?? 0);
+  return (
+    left.parts.length === right.parts.length &&
+    ((ratio <= 5 && ratio >= 1 / 5) || left.kind !== 'amount')
   );
 }

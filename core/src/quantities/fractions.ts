@@ -44,6 +44,14 @@ function readSpoken(tokens: Tokens, at: number): Cardinal | null {
   const word = textAt(tokens, at);
   const top = readNumerator(tokens, at) ?? { value: 1, next: at };
   const name = textAt(tokens, top.next);
+  if (
+    top.next > at &&
+    top.value % 2 === 1 &&
+    top.value < 32 &&
+    name === 'thirty' &&
+    textAt(tokens, top.next + 1) === 'seconds'
+  )
+    return { value: top.value / 32, next: top.next + 2 };
   const bottom = DENOMINATORS.get(name);
   if (
     !bottom ||

@@ -5,8 +5,9 @@ import {
   NAMED_AFTER_A_FRACTION,
   readAddedFraction,
 } from './fractions';
-import { measure } from './measures';
+import { measure, readLoneUnit } from './measures';
 import { DENOMINATORS, IMPLIED_NUMBERS, SOUNDALIKES } from './numberWords';
+import { phraseTable } from './phrases';
 import { textAt, type Tokens } from './tokens';
 import { dimensionOf } from './units';
 import { isContentWord, isPlural } from './wordClasses';
@@ -16,14 +17,32 @@ import { wordSet } from './wordSet';
 const EXPECTS_A_NUMBER = wordSet(`
   about around like roughly maybe another take takes took add adding need needs want wants
   install replace swap hang use used the those these all with of at in on for to plus only
-  just thats its figure probably least than`);
+  just theres found got thats its figure probably least than`);
+const VERBS = wordSet(`
+  replace install add move remove swap put run fix cut pull paint patch set hang change open clean
+  match make keep take bring dig pour build frame repair rent use tear redo seal cover check finish`);
+const IMPLIED_PHRASES = phraseTable({
+  day: 'all day, the whole|entire day',
+  second: 'another coat|trip|visit|layer|pass, extra coat|trip',
+  pair: 'me|myself and|&|+|plus, and me|myself',
+});
+const IMPLIED_PARTS = {
+  day: { value: 1, unit: 'day' },
+  second: { value: 2, unit: null },
+  pair: { value: 2, unit: null },
+};
 const QUALIFIERS = wordSet('more new extra additional');
 
 /** A number that dictation wrote as another word: "add for outlets", "to by for". */
 export function readSoundalike(tokens: Tokens, first: number): Figure | null {
   const word = textAt(tokens, first);
   const value = SOUNDALIKES.get(word);
-  if (!value) return null;
+  if (
+    !value ||
+    VERBS.has(textAt(tokens, first + 1)) ||
+    readLoneUnit(tokens, first + 1)
+  )
+    return null;
   const added =
     textAt(tokens, first + 1) === 'and'
       ? readAddedFraction(tokens, first + 1)
@@ -65,6 +84,14 @@ export function readSoundalike(tokens: Tokens, first: number): Figure | null {
 /** A number that a word only implies: "both", "a bag", "quarter turn". */
 export function readImplied(tokens: Tokens, first: number): Figure | null {
   const word = textAt(tokens, first);
+  const phrase = IMPLIED_PHRASES.at(tokens, first);
+  if (phrase)
+    return {
+      ...figureOf(phrase.tag === 'second' ? 'ordinal' : 'amount', [
+        { ...IMPLIED_PARTS[phrase.tag], first, next: phrase.next },
+      ]),
+      tentative: true,
+    };
   const one = isArticle(word) || word === 'another';
   const named =
     NAMED_AFTER_A_FRACTION.at(tokens, first) && DENOMINATORS.get(word);

@@ -6,13 +6,18 @@ import { wordSet } from './wordSet';
 
 const IDIOMS = phraseList(`
   one sec|second|moment, one more|other|last? thing, one by|on one, one way or, one another,
-  one and the same, one of those things|days|jobs, at one point, no one, in one go|piece|shot,
+  one and the same,
+ one look|glance|reason|word|idea|problem|catch|issue|question|option|bit|heck|hell|time|point|way|good|whiff|touch|poke|tug|snag|note|quick|too|wrinkle|surprise,
+ one of those things|days|jobs, at one point, no one, in one go|piece|shot,
   all in one, day|square one, one at a time, second thought|thoughts|guess|opinion|hand,
   third party|parties, first thing|off|aid, first of all, at first, twenty four seven,
   24 / 7, fifty fifty, two cents worth, my two cents, two birds, one stone, six of one,
-  a million times|things|pieces, half the time, half a mind, other|better half,
+  a million times|things|pieces, half the time, time and a|one half, half down|upfront|now|deposit, half up front, half a mind, other|better half,
   the|nice|young|old|older|elderly|lovely couple, a couple of? things, couple of? things, two things,
-  a hundred percent sure|certain, 100 % sure|certain, ten four, call it a day, two secs|ticks, b 4`);
+  a hundred percent sure|certain|on|with|in|behind|agree|right|happy, nine times out of ten,
+ second|third|fourth|fifth|tenth|hundredth time, not a hundred percent, two and two together, think twice,
+ ten foot pole, fifth wheel, whole nine yards, two left feet, in two minds, ones|tens of,
+ 100 % sure|certain, ten four, call it a day, two secs|ticks, b 4`);
 const POINTS_AT_ONE = wordSet(
   'the that this which each every any another a an other new old same either',
 );
@@ -20,6 +25,9 @@ const ORDERED = wordSet(
   'floor story storey level coat fix course row step stair tread of',
 );
 const CALENDAR_LEADS = phraseList('on|by|before|until|till|after|from|for the');
+const GUESSED = phraseList(
+  'counted|thought|guessed, thought it|there was|were, started with|at',
+);
 const HALF_DONE =
   /ed$|^(rotten|gone|done|dead|off|open|shut|out|asleep|bad|broken|decent)$/;
 
@@ -64,6 +72,18 @@ export function listNumbers(tokens: Tokens): Set<number> {
 /** "The one by the door", "call first", "half rotted": they may not count anything. */
 export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
   const { first, next } = figure;
+  // A first guess that the note goes on to better: "I counted four, then found another".
+  if (
+    GUESSED.before(tokens, first) &&
+    !figure.parts[0]?.unit &&
+    !isContentWord(tokens, next)
+  )
+    return true;
+  if (
+    textAt(tokens, next) === 'times' &&
+    /^(like|me|him|her|them|mind)$/.test(textAt(tokens, first - 1))
+  )
+    return true;
   if (next > first + 1) return false;
   const after = textAt(tokens, next);
   switch (textAt(tokens, first)) {

@@ -16,7 +16,7 @@ const SUBUNITS = new Map([
 const ONE = phraseList(`
   a|an|another|extra|xtra|addl|additional, a|an|another|the extra|additional|further|added,
   a|an|another full|whole|good|solid|entire, full`);
-const ROUGHLY = phraseList('or so|two|less, tops|max|ish');
+const ROUGHLY = phraseList('or so|two|less, tops|max|ish|extra|more');
 const SAID_WITHOUT_ONE = wordSet(
   'hour hr day week month year inch foot yard metre mile gallon quart litre liter tonne pound acre',
 );
@@ -49,6 +49,13 @@ export function readLoneUnit(tokens: Tokens, first: number): Part | null {
     next: read.next,
   });
   if (part.value > 1) return part;
+  const withMinutes = part.unit === 'hr' && withRemainder(tokens, part);
+  if (
+    withMinutes &&
+    withMinutes.value > 1 &&
+    textAt(tokens, first - 1) !== 'per'
+  )
+    return withMinutes;
   const counted =
     (at > first ||
       (ROUGHLY.at(tokens, read.next) !== null &&

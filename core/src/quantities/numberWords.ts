@@ -2,15 +2,17 @@ import { numbered } from './wordSet';
 
 export const SMALL = new Map(
   numbered(
-    `zero|nought|naught one two three four five six seven eight nine ten eleven twelve
-     thirteen fourteen fifteen sixteen seventeen eighteen nineteen`,
+    `zero|nought|naught one two|twos three|threes four|fours five|fives six|sixes
+     seven|sevens eight|eights nine ten|tens eleven twelve|twelves thirteen fourteen|fourteens
+     fifteen|fifteens sixteen|sixteens seventeen eighteen nineteen`,
     0,
   ),
 );
 
 export const TENS = new Map(
   numbered(
-    'twenty thirty forty|fourty fifty sixty seventy eighty ninety',
+    `twenty|twenties thirty|thirties forty|fourty|forties fifty|fifties sixty|sixties
+     seventy|seventies eighty|eighties ninety|nineties`,
     20,
     10,
   ),
@@ -42,14 +44,6 @@ export const DENOMINATORS = new Map([
   ),
   ...numbered('sixteenth|sixteenths', 16),
 ]);
-
-/** The last word of "two by fours". */
-export const PLURAL_NUMBERS = new Map(
-  numbered(
-    'twos threes fours fives sixes sevens eights nines tens elevens twelves',
-    2,
-  ),
-);
 
 /** What dictation writes in place of a number. */
 export const SOUNDALIKES = new Map([

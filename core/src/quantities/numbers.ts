@@ -45,7 +45,13 @@ function readGroup(tokens: Tokens, at: number): Cardinal | null {
 
 function multiplied(number: Cardinal, tokens: Tokens, at: number): Cardinal {
   const times = MULTIPLIERS.get(textAt(tokens, at));
-  return times ? { value: number.value * times, next: at + 1 } : number;
+  if (!times) return number;
+  const added =
+    textAt(tokens, at + 1) === 'and' ? readAddedFraction(tokens, at + 1) : null;
+  return {
+    value: (number.value + (added?.value ?? 0)) * times,
+    next: added?.next ?? at + 1,
+  };
 }
 
 /** Steps over the middle of "three quarters of an hour" or "a couple of days". */
@@ -56,7 +62,7 @@ export function skipOfA(tokens: Tokens, at: number): number {
 /** A number said in two halves: "one twenty", "three oh six", "nineteen forty eight". */
 export function readHalves(tokens: Tokens, at: number): Cardinal | null {
   const head = readBelowHundred(tokens, at);
-  if (!head?.value) return null;
+  if (!head?.value || readFraction(tokens, at)) return null;
   if (isOh(tokens, head.next)) {
     const digit = SMALL.get(textAt(tokens, head.next + 1)) ?? 10;
     return digit < 10

@@ -4,30 +4,32 @@ import { wordSet } from './wordSet';
 /**
  * `plain` can only be money. `likely` is how people name a price aloud.
  * `possible` is a price unless the draft shows it to be something else.
- */
-export type Certainty = 'plain' | 'likely' | 'possible';
+ * `unexplained` is the same for a large number with nothing around it to go by.
+ */ export type Certainty = 'plain' | 'likely' | 'possible' | 'unexplained';
 
-export const BEFORE_A_PRICE = phraseTable<Certainty>({
+export const BEFORE_A_PRICE = phraseTable({
   plain: `price|priced|prices|pricing|cost|costs|costing|charge|charged|charges|charging|fee|fees,
     upcharge|surcharge|chargeback|backcharge|deposit|bill|billed|billing|invoiced|credit|credited|discount|refund,
     pay|pays|paid|paying|payment|owe|owes|budget|allowance|subtotal|sum|amount|markup|deductible,
     hourly|labor|labour|day|daily|flat|overtime|standard|agreed|emergency|my|our|usual|weekend rate`,
   likely: `told|tell|quoted|quote|quoting|ballpark|ballparked|agreed|offered|shook|settled,
     run|runs her|him|them|you, do|did it|that|them|both|this|those for, the lot for,
-    good|fine|ok|okay|happy|cool with|w, gave her|him|them`,
+    good|fine|ok|okay|happy|cool with|w, gave her|him|them, hour|hours|hr|hrs|h at|@`,
   possible: `said|say|says|bid|estimate|estimated|total|totals|totaling|totalling|figure|figured|thinking|reckon|rate,
     extra|another|additional|labor|labour|parts|part|materials|rental|rentals|hire|permit|callout|adder,
-    call it, looking at, comes|come|came to, works|work out, run|runs about|around,
-    itll|thatll|will|gonna|would|should be, thats|add|adds|knock|knocked|knocking|deduct`,
+    call it, looking at, labor|labour|total|it goes up|down by, labor|labour|total increases|decreases|rises by,
+ comes|come|came to, works|work out, run|runs about|around,
+    itll|thatll|will|gonna|would|should be, thats|add|adds|knock|knocked|knocking|deduct|@`,
 });
 
-export const AFTER_A_PRICE = phraseTable<Certainty>({
+export const AFTER_A_PRICE = phraseTable({
   plain: `plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|materials|material,
-    flat rate|fee|price|charge, cash|deposit|fee|surcharge|upcharge|credit|discount|markup,
+    flat rate|fee|price|charge, hourly rate, over|above|under|to the? contract|allowance|budget|bid|quote|estimate,
+ cash|deposit|fee|surcharge|upcharge|credit|discount|markup,
     trip|service|callout|diagnostic|disposal|dump|delivery|permit|rush charge|fee,
     call out charge|fee, for|in parts|materials|material|labor|labour, up front, out the door`,
   likely:
-    'even|flat|installed|fitted|delivered|labor|labour, all in|up, a pop, supplied and fitted, supply and fit|install',
+    'rate|even|flat|installed|fitted|delivered|labor|labour, all in|up, a pop, supplied and fitted, supply and fit|install',
   possible:
     'each|apiece|ea|total|extra|more|parts|materials|ish, a piece, or so, on top, for the|it|that|this|both|everything|all',
 });
@@ -36,7 +38,7 @@ export const AFTER_A_PRICE = phraseTable<Certainty>({
 export const LINKS = wordSet(`
   her him them em it you the a an of at is was be will would to on for about around roughly like
   approximately approx maybe probably just only another extra additional us me its thats itd
-  by up not exceed : = ~ customer owner client`);
+  by up not exceed goes increase increases increased : = ~ customer owner client`);
 
 /** After these a bare number is a place, a size or a reading. */
 export const NEVER_BEFORE_A_PRICE = wordSet(`

@@ -11,12 +11,7 @@ import {
 import { thingOf } from './things';
 import { textAt, type Tokens } from './tokens';
 import { dimensionOf, readUnitName } from './units';
-import {
-  endsClause,
-  endsSentence,
-  isContentWord,
-  isPlural,
-} from './wordClasses';
+import { endsSentence, isContentWord, isPlural } from './wordClasses';
 import { wordSet } from './wordSet';
 
 export interface PriceSense {
@@ -36,6 +31,7 @@ const HEDGES = wordSet('about around roughly like maybe probably so say');
 const MEASURED = wordSet(
   'pressure temp temperature voltage reading humidity moisture static height width opening water span pitch',
 );
+const IS_A_SUBJECT = wordSet('is has needs was wants');
 const FARTHEST_CUE = 5;
 const SMALLEST = { price: 5, spokenPrice: 10, unaidedRate: 15, unaidedSum: 40 };
 
@@ -70,7 +66,7 @@ function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
   ].includes('plain');
   return money
     ? 'plain'
-    : textAt(tokens, figure.next) === 'off' ||
+    : /^(off|down|upfront)$/.test(textAt(tokens, figure.next)) ||
         textAt(tokens, figure.first - 1) === 'plus'
       ? 'likely'
       : null;
@@ -122,12 +118,17 @@ function certaintyOf(
   if (/^(each|ea|apiece)$/.test(textAt(tokens, figure.next)) || rate)
     return (large || cents) && !pounds ? 'likely' : 'possible';
   if (before && (bare || large)) return 'possible';
-  return large &&
-    !pounds &&
-    (after || standsAlone(tokens, figure)) &&
-    !NEVER_BEFORE_A_PRICE.has(textAt(tokens, figure.first - 1))
+  if (
+    !large ||
+    pounds ||
+    NEVER_BEFORE_A_PRICE.has(textAt(tokens, figure.first - 1))
+  )
+    return null;
+  return after
     ? 'possible'
-    : null;
+    : standsAlone(tokens, figure)
+      ? 'unexplained'
+      : null;
 }
 
 function isPounds(tokens: Tokens, figure: Figure): boolean {
@@ -145,7 +146,7 @@ function countsThings(tokens: Tokens, figure: Figure): boolean {
 }
 
 /** People often end on the bare price: "two coats, three fifty". */
-function standsAlone(tokens: Tokens, { first, next }: Figure): boolean {
+function standsAlone(tokens: Tokens, { first, next, parts }: Figure): boolean {
   if (/^(18|19|20)\d[1-9]$/.test(textAt(tokens, first))) return false;
   const lead = HEDGES.has(textAt(tokens, first - 1)) ? first - 2 : first - 1;
   if (lead < 0 || NEVER_BEFORE_A_PRICE.has(textAt(tokens, lead))) return false;
@@ -154,12 +155,13 @@ function standsAlone(tokens: Tokens, { first, next }: Figure): boolean {
     MEASURED.has(textAt(tokens, lead - 1))
   )
     return false;
-  const closes = endsClause(textAt(tokens, next));
-  const endsTheText = closes && next >= tokens.length - 1;
-  const saidInHalves =
-    readHalves(tokens, first) !== null && !isContentWord(tokens, next);
-  return (
-    endsTheText || saidInHalves || (closes && endsClause(textAt(tokens, lead)))
+  if (textAt(tokens, lead) === 'is' && (parts[0]?.value ?? 0) % 5 !== 0)
+    return false;
+  const saidInHalves = readHalves(tokens, first) !== null;
+  return !(
+    (isContentWord(tokens, next) && !saidInHalves) ||
+    IS_A_SUBJECT.has(textAt(tokens, next)) ||
+    readNumber(tokens, next)
   );
 }
 

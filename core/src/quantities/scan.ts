@@ -36,7 +36,11 @@ function readAt(
     readClock(tokens, at) ??
     readPosition(tokens, at);
   if (plain) return [[plain]];
-  const amounts = readAmounts(tokens, at);
+  const perPair =
+    previous?.next === at &&
+    !previous.tentative &&
+    textAt(tokens, at + 1) === 'pair';
+  const amounts = perPair ? null : readAmounts(tokens, at);
   if (amounts) return amounts;
   const unsaid =
     readOneUnit(tokens, at, previous) ??

@@ -32,7 +32,9 @@ export function readTime(tokens: Tokens, first: number): Part | null {
   const noon =
     number.value === 12 && NAMED_HOURS.get(textAt(tokens, number.next));
   if (noon) return { value: 12, unit: noon, first, next: number.next + 1 };
-  const half = HALF_OF_DAY.at(tokens, number.next);
+  const half =
+    HALF_OF_DAY.at(tokens, number.next) ??
+    readInitial(tokens, first, number.next);
   const hours = plainly ? number.value : half && asHours(number.value);
   if (hours === null) return null;
   const unit = half && half.tag !== 'either' ? half.tag : null;
@@ -104,4 +106,19 @@ function readWithOffset(tokens: Tokens, at: number): Cardinal | null {
     !readUnit(tokens, hour.next)
     ? { value: hour.value + Number(offset.tag), next: hour.next }
     : null;
+}
+
+/** "10p-4a" and "7a to 3p". Alone, "4a" is amps. */
+function readInitial(
+  tokens: Tokens,
+  first: number,
+  at: number,
+): { tag: string; next: number } | null {
+  const letter = textAt(tokens, at);
+  if ((letter !== 'a' && letter !== 'p') || tokens[at]?.gap !== 'none')
+    return null;
+  const withPm = tokens
+    .slice(Math.max(0, first - 2), at + 6)
+    .some(token => token.text === 'p' && token.gap === 'none');
+  return withPm ? { tag: `${letter}m`, next: at + 1 } : null;
 }

@@ -9,6 +9,8 @@ export interface Token {
   /** What stands between this token and the one before. */
   gap: 'none' | 'hyphen' | 'space';
   capital: boolean;
+  /** Written with an apostrophe, which tells "we're" from "were". */
+  contracted: boolean;
   /** Written with an abbreviation's dot, as in "6 in." */
   dotted: boolean;
 }
@@ -22,7 +24,7 @@ export interface Run {
 }
 
 const DIGITS = [
-  /\d{1,3}(?:[,\u00a0\u2009\u202f]\d{3}| 0\d\d){1,4}(?:\.\d{1,12})?(?!\d)/,
+  /\d{1,3}(?:[,\u00a0\u2009\u202f]\d{3}| 0\d\d|(?<=\b1) \d\d0(?= ?mm)){1,4}(?:\.\d{1,12})?(?!\d)/,
   /\d{1,3}(?:\.\d{3}){1,4},\d\d?(?!\d)/,
   /(?<!\d,)\d{1,6},\d\d?(?![\d/]|,\d)/,
   /\d{1,15}(?:\.\d{1,12})?/,
@@ -78,6 +80,7 @@ export function tokenize(original: string): Token[] {
       end: start + raw.length,
       gap: touches ? 'none' : 'space',
       capital: lower !== raw,
+      contracted: word?.includes("'") ?? false,
       dotted: false,
     };
     if (touches && joinsWords(tokens.at(-2), last, token)) {

@@ -16,7 +16,7 @@ const GRAMMAR_WORDS = wordSet(`
   approximately approx roughly apiece ea instead rather today tomorrow tonight yesterday
   applies takes includes covers means looks seems sounds comes makes gives`);
 
-const PLACES = wordSet(`
+export const PLACES = wordSet(`
   kitchen bath bathroom bedroom bed master hall hallway garage basement attic loft den office
   living dining lounge laundry utility closet pantry foyer entry lobby porch crawl crawlspace
   front back rear yard garden ceiling wall walls floor room unit apt building ensuite guest

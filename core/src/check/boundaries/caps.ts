@@ -21,9 +21,9 @@ const NOT =
   'no|not|never|dont|wont|cant|cannot|doesnt|shouldnt|mustnt|nothing|without';
 const FIRM_BEFORE = phraseTable<Direction>({
   most: `up to, upto|max|maximum|capped|capping|nte|≤, at most, at the most, as many|much as, only as high|deep|far as, only up to,
-    cap|limit|ceiling of|is|at|it, cap|capping|limit|maximum|max * *? at|to|of|is, limited|held|restricted to,
+    cap|limit of|is|at|it, cap|capping|limit|maximum|max * *? at|to|of|is, limited|held|restricted to,
     ${NOT} *? *? *? more|longer|higher|deeper|bigger|larger|wider|taller|further|farther|greater|later|heavier|hotter than,
-    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, keep|keeping|kept|stay|stays|staying *? *? *? under|below|within`,
+    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, ${NOT} *? *? after, keep|keeping|kept|stay|stays|staying *? *? *? under|below|within`,
   least: `at least, atleast|min|minimum|≥, minimum|min * *? of|is,
     ${NOT} *? *? *? less|fewer|lower|smaller|shorter|closer|earlier|sooner|thinner|narrower|shallower than,
     ${NOT} *? *? *? under|below|before`,
@@ -34,13 +34,12 @@ const LOOSE_BEFORE = phraseTable<Direction>({
     ${NOT} *? *? *? until|till|til|within`,
 });
 const AFTER = phraseTable<Direction>({
-  most: `max|maximum|tops|limit, at the? very? most|outside|latest, or less|fewer|under|below|lower,
-    no more|longer|higher|deeper|later, is|thats the|my|our cap|limit|max|most|ceiling`,
+  most: `max|maximum|tops|limit, at the? very? most|outside|latest, or less|fewer|under|below|lower|earlier|sooner|before, no more|longer|higher|deeper|later, is|thats the|my|our cap|limit|max|most|ceiling`,
   least:
-    'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater, no less',
+    'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater|later|after, no less',
 });
 const RAISES = phraseList(`
-  bump|bumped|bring|bringing|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
+  bump|bumped|bring|bringing|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|going|gone|goes|come|comes|came|pushes|brings|bumps|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
 const LINKS = wordSet(
   'a an the of at to is be it about around approximately roughly like maybe say total additional extra further another : for height depth length width distance',
 );
@@ -54,7 +53,8 @@ export function capOn(tokens: Tokens, figure: Figure): Cap | null {
     const upTo = textAt(tokens, firm.first) === 'up';
     const place =
       ['label', 'ordinal'].includes(figure.kind) ||
-      textAt(tokens, firm.next) === 'the';
+      (firm.next < figure.first &&
+        /^(the|a|an)$/.test(textAt(tokens, figure.first - 1)));
     return {
       ...firm,
       firm: !(upTo && (place || RAISES.before(tokens, firm.next))),
@@ -62,6 +62,10 @@ export function capOn(tokens: Tokens, figure: Figure): Cap | null {
   }
   const loose = capBefore(tokens, figure, LOOSE_BEFORE);
   if (loose) return { ...loose, firm: false };
+  const only = [figure.next, figure.next + 1, figure.next + 2].find(
+    at => textAt(tokens, at) === 'only',
+  );
+  if (only) return { tag: 'most', firm: false, first: only, next: only + 1 };
   return figure.corrects ? capOn(tokens, figure.corrects) : null;
 }
 
@@ -78,7 +82,10 @@ function capBefore(
   return null;
 }
 
-function capAfter(tokens: Tokens, { next }: Figure): Omit<Cap, 'firm'> | null {
+export function capAfter(
+  tokens: Tokens,
+  { next }: Figure,
+): Omit<Cap, 'firm'> | null {
   for (let at = next; at < next + REACH && !readNumber(tokens, at); at++) {
     const cap = AFTER.at(tokens, at);
     if (cap) {

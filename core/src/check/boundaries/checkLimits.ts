@@ -1,5 +1,5 @@
 import { findPhrases } from '../../quantities/phrases';
-import { spanOf } from '../../quantities/tokens';
+import { spanOf, textAt } from '../../quantities/tokens';
 import { nearby } from '../lists';
 import {
   draftSpan,
@@ -7,9 +7,9 @@ import {
   type DraftPassage,
   type Passage,
 } from '../passage';
-import { overlap } from '../terms';
-import type { DraftSpan, Verdicts } from '../types';
-import { INCLUSIONS } from './cues';
+import { isPlaceTerm, overlap } from '../terms';
+import type { DraftSpan, Finding, Verdicts } from '../types';
+import { INCLUSIONS, PUTS_WORK_OFF, STATED_EXCLUSIONS } from './cues';
 import { limitsIn, type Limit } from './limits';
 import { subjectsOf } from './subjects';
 
@@ -25,7 +25,10 @@ interface Claim {
 /** Whether each limit or exclusion of the note still stands in the draft. */
 export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
   const verdicts: Verdicts = { findings: [], kept: [] };
-  const said = limitsIn(note).filter(
+  const hinted = limitsIn(note);
+  if (hinted.length === 0)
+    return { findings: addedExclusions(note, draft), kept: [] };
+  const said = hinted.filter(
     limit => limit.kind === 'exclude' || limit.certainty !== 'possible',
   );
   if (said.length === 0) return verdicts;
@@ -52,8 +55,12 @@ export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
     limit => limit.passage.field !== 'scope' || limit.kind === 'handOff',
   );
   const excludesPlainly = wrote.some(
-    limit => limit.kind === 'exclude' && limit.certainty === 'plain',
+    limit =>
+      limit.kind === 'exclude' &&
+      limit.certainty === 'plain' &&
+      !isException(limit),
   );
+  const inScope = new Set(draft.find(({ field }) => field === 'scope')?.terms);
   const mentioned = new Set(draft.flatMap(field => field.terms));
 
   for (const { limit, subject, carriers } of claims) {
@@ -63,17 +70,24 @@ export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
       limit.kind !== 'only' &&
       subject.map(term => included.get(term)).find(Boolean);
     // A draft may put a limit in words that share nothing with the note's.
+    const widened = subject.some(term => included.has(term));
     const [carrier] =
       carriers.length > 0
         ? closestFirst(carriers, subject)
-        : spare.filter(other => mayReword(other, limit));
+        : spare.filter(other => !widened && mayReword(other, limit));
     const gone =
       !subject.some(term => mentioned.has(term)) ||
       (limit.kind === 'only' && unlimited);
     // "Walls only, no ceiling" stands if the draft has the walls and leaves the ceiling out.
-    const impliedByTheRest = limit.kind === 'only' && excludesPlainly && !gone;
+    const impliedByTheRest =
+      limit.kind === 'only' && excludesPlainly && !gone && !widened;
+    // "The shed, not the garage" may be told as the reason for the change.
+    const toldAsReason =
+      textAt(note.tokens, limit.first) === 'not' &&
+      !gone &&
+      !subject.some(term => inScope.has(term));
     const owed =
-      (limit.certainty === 'plain' && !impliedByTheRest) ||
+      (limit.certainty === 'plain' && !impliedByTheRest && !toldAsReason) ||
       (limit.certainty === 'likely' && gone);
     if (reversal || (owed && !carrier)) {
       verdicts.findings.push({
@@ -123,6 +137,16 @@ function closestFirst(
 }
 
 function mayReword(wrote: DraftLimit, said: Limit): boolean {
+  // "Only the front" is not kept by "all except the front".
+  if (
+    said.kind === 'only' &&
+    isException(wrote) &&
+    overlap(said.subjects.flat(), wrote.sentence) > 0 &&
+    wrote.subjects
+      .flat()
+      .every(term => !isPlaceTerm(term) || said.subjects.flat().includes(term))
+  )
+    return false;
   if (wrote.kind === 'handOff' && wrote.certainty !== 'plain')
     return said.kind === 'handOff';
   return (
@@ -135,11 +159,14 @@ function mayReword(wrote: DraftLimit, said: Limit): boolean {
 /** The draft's limits that name more things than the note's limits account for. */
 function unclaimed(wrote: DraftLimit[], claims: Claim[]): DraftLimit[] {
   const uses = new Map<DraftLimit, number>();
-  for (const { limit, carriers } of claims) {
-    if (limit.certainty === 'possible') continue;
-    carriers.forEach(carrier =>
-      uses.set(carrier, (uses.get(carrier) ?? 0) + 1),
-    );
+  for (const { limit, subject, carriers } of claims) {
+    carriers
+      .filter(
+        carrier =>
+          limit.certainty !== 'possible' ||
+          overlap(subject, carrier.subjects.flat()) > 0,
+      )
+      .forEach(carrier => uses.set(carrier, (uses.get(carrier) ?? 0) + 1));
   }
   return wrote.filter(
     limit => (uses.get(limit) ?? 0) < Math.max(1, limit.subjects.length),
@@ -161,4 +188,30 @@ function inclusionsIn(draft: DraftPassage[]): Map<string, DraftSpan> {
     }
   }
   return included;
+}
+
+/** Exclusions in a draft whose note has no hint of a limit. */
+function addedExclusions(note: Passage, draft: DraftPassage[]): Finding[] {
+  if (findPhrases(PUTS_WORK_OFF, note.tokens).length > 0) return [];
+  return draft.flatMap(field =>
+    findPhrases(STATED_EXCLUSIONS, field.tokens).map(cue => {
+      const first = Math.min(
+        cue.first,
+        ...subjectsOf(field.tokens, cue, new Set()).map(
+          subject => subject.first,
+        ),
+      );
+      return {
+        kind: 'boundary',
+        note: null,
+        draft: draftSpan(field, { first, next: cue.next }),
+      };
+    }),
+  );
+}
+
+function isException({ passage, first, next }: Limit): boolean {
+  return passage.tokens
+    .slice(first, next)
+    .some(token => token.text === 'except');
 }

@@ -6,7 +6,7 @@ const CUSTOMER =
   'owner|owners|customer|customers|cust|homeowner|homeowners|ho|client|clients|tenant|landlord';
 const TRADES =
   'gc|builder|painter|painters|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|carpenter';
-const SUPPLIES = 'supplies|supplying|provides|providing|handles|handling';
+const SUPPLIES = `supplies|supplying|provides|providing|handles|handling|does|doing|digs|paints|patches|moves|removes|hauls|clears|buys|arranges|pulls|connects|sorts|sorting`;
 
 /**
  * Words that limit the work. `only`, `exclude`, `stop` and `handOff` do so plainly.
@@ -16,25 +16,26 @@ export const LIMIT_CUES = phraseTable({
   only: `only|solely|exclusively, limited|confined|restricted|limit|confine|restrict *? *? to,
     just do|doing? the|that|this|those|these, nothing else|more|but, no other`,
   exclude: `exclude|excludes|excluded|excluding|excl|exclusion|exclusions|except|exception|untouched|nic,
-    ${NOT} be? include|included|including|incl|inc|touch|touching|touched|doing, not covered, dont|wont do,
+    ${NOT} be? include|included|including|incl|inc|touch|touching|touched|doing, not covered, i|we dont|wont do, ${NOT} on us|me, dont|not order|start|begin|proceed *? *? until|till|before,
     ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, not ours|mine|us|me,
     not my|our job|scope|work, by others|another, someone|somebody else|elses, out|outside of? the|this|our? scope,
     separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co,
     is|are|be|thats separate, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
-    stay|stays|staying out|off|away, stay|stays|staying|remain|remains put|as|where, other than, apart from, skip|skipping`,
+    stay|stays|staying out|off|away, stay|stays|staying|remain|remains put|as|where, other than, everything|everywhere|all but, dont|never paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother,
+ do not paint|cut|remove|move|disturb|replace|open|spray|dig, apart from, skip|skipping`,
   stop: `stop|stops|stopping|ends|ending|terminate|terminating *? at|before|where, stop|stops|stopping short,
     as far as, no|not any? further|farther, not|nothing|dont|wont go|going|extend|continue? past|beyond`,
-  handOff: `himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, his|her|their problem|job|responsibility|lookout,
+  handOff: `by the|their|your|his|her|a|an? ${CUSTOMER}|${TRADES}|you,
+ himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, his|her|their problem|job|responsibility|lookout,
     ${CUSTOMER}|${TRADES} is? ${SUPPLIES}, ${CUSTOMER}|${TRADES} to|will, doing|do|does|handle his|her|their own`,
   narrow: 'just|alone|strictly, up|down to the, thats it|all',
   negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, w / o, leave|leaves|leaving|stay|stays|staying,
     be|is|are left, left in|as|for|to, remain|remains|keep|keeps|keeping|kept|retain|retained|retaining|reuse|reused|reusing,
     unchanged|undisturbed|unpainted|unfinished|unaffected|intact|omit|omitted|omitting|avoid|avoiding|separate|declined,
-    instead of, rather than, in place|lieu of, responsible|responsibility|lacks|lack|lacking|missing, outside *? *? hours,
-    by the|their|your|a|an? ${CUSTOMER}|${TRADES}|you`,
+    instead of, rather than, in place|lieu of, responsible|responsibility|lacks|lack|lacking|missing, outside *? *? hours`,
   party: `${CUSTOMER}|${TRADES}|you|your`,
-  none: `not only|just, only way|thing|problem|reason|option|because|just|one, no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats,
-    no shock|sweat|fun|offense|lie|argument|complaints|question|biggy|need|chance|telling|fuss|stress|big|rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|biggie|dramas|drama|bother|answer|choice|point|matter|signal|cost|extra|thanks,
+  none: `not|than only|just, only way|thing|problem|reason|option|because|just|one, no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats,
+    no sense|use|shock|sweat|fun|offense|lie|argument|complaints|question|biggy|need|chance|telling|fuss|stress|big|rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|biggie|dramas|drama|bother|answer|choice|point|matter|signal|cost|extra|thanks,
     not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one,
     just the way|same|usual, just this morning|afternoon|week`,
 });
@@ -66,3 +67,16 @@ export const FOLLOWS_ITS_SUBJECT = wordSet(`
   included excluded covered touched untouched others else elses separate separately ticket job quote
   scope stay stays staying put as remain remains ours mine him her them alone this unchanged nic
   himself herself themselves problem responsibility conversation order co us me also well`);
+
+/** What follows a leading "only" when it limits the work: "they only want the stair side". */
+export const ONLY_LIMITS = wordSet(`
+  the that this those these do does want wants need needs cover covers on in for to up from between
+  during after before where what go paint replace fix patch repair clean touch work`);
+
+export const STATED_EXCLUSIONS = phraseList(
+  'is|are excluded, is|are not included',
+);
+
+export const PUTS_WORK_OFF = phraseList(
+  'later|wait|someday|fine|maybe|tbd|hold|own|if, next year|spring|time',
+);

@@ -3,8 +3,14 @@ import { textAt, type Run, type Tokens } from '../../quantities/tokens';
 import { endsClause, isContentWord } from '../../quantities/wordClasses';
 import { wordSet } from '../../quantities/wordSet';
 import { termsIn, type Passage } from '../passage';
-import { capOn } from './caps';
-import { KINDS_OF_WORK, LIMIT_CUES, ONLY_DESCRIBES, STATES } from './cues';
+import { capAfter, capOn } from './caps';
+import {
+  KINDS_OF_WORK,
+  LIMIT_CUES,
+  ONLY_DESCRIBES,
+  ONLY_LIMITS,
+  STATES,
+} from './cues';
 import { sentenceAround, subjectsOf } from './subjects';
 
 /** Words that say where the work ends: "kitchen only", "no patching", "stop at the wall". */
@@ -31,10 +37,17 @@ const KINDS = {
   party: 'handOff',
 } as const;
 const DESCRIBES = wordSet(
-  'is was are were its theres has have had got found thats with theyre ive hes shes basically almost',
+  'is was are were its theres has have had got found thats with theyre ive hes shes basically almost to',
 );
 const GENERAL_TERMS = wordSet('repair area side room');
-const ASKS = wordSet('told tell asked ask for with the call called');
+const ASKS = wordSet('told tell asked ask for with the call called per');
+const THIRD_PERSON = wordSet('he she they it that');
+const HISTORY = wordSet(
+  'was were tried did supposed put built had ran hung laid bought broke found hit cut asked requested approved reported flagged damaged caused noticed okd signed left',
+);
+const ONLY_PRESENT = wordSet(
+  'be call confirm approve sign pay let meet decide need want',
+);
 const LEFT_HOW = wordSet(
   'on running open off with for overnight wet dry cold hot up',
 );
@@ -72,7 +85,9 @@ function numericTokens({ tokens, stretches }: Passage): Set<number> {
   for (const figure of stretches.flatMap(readings => readings[0])) {
     if (figure.tentative) continue;
     const cap = capOn(tokens, figure);
-    for (const run of cap?.firm ? [figure, cap] : [figure]) {
+    for (const run of cap?.firm
+      ? [figure, cap, capAfter(tokens, figure) ?? cap]
+      : [figure]) {
       for (let at = run.first; at < run.next; at++) numeric.add(at);
     }
   }
@@ -96,20 +111,36 @@ function certaintyOf(
       const small =
         beforeAnAmount &&
         textAt(tokens, cue.first) === 'only' &&
-        !isContentWord(tokens, cue.first - 1);
+        (!isContentWord(tokens, cue.first - 1) ||
+          tokens[cue.first - 1]?.contracted);
       const describes =
         DESCRIBES.has(before) &&
         !/^(the|for|doing)$/.test(textAt(tokens, cue.next));
-      if (small || describes || ONLY_DESCRIBES.at(tokens, cue.first))
+      const adverb =
+        textAt(tokens, cue.first) === 'only' &&
+        tokens[cue.first - 1]?.kind === 'word' &&
+        !isContentWord(tokens, cue.first - 1) &&
+        !numeric.has(cue.first - 1) &&
+        !endsClause(textAt(tokens, cue.next)) &&
+        !ONLY_LIMITS.has(textAt(tokens, cue.next)) &&
+        !textAt(tokens, cue.next).endsWith('ing');
+      if (adverb || small || describes || ONLY_DESCRIBES.at(tokens, cue.first))
         return 'possible';
       return textAt(tokens, cue.first) === 'just' ? 'likely' : 'plain';
     }
     case 'negate':
-      return DESCRIBES.has(before) || beforeAnAmount
+      // "We're not hauling" reads as "were".
+      return (DESCRIBES.has(before) &&
+        !(before === 'were' && textAt(tokens, cue.first) === 'not')) ||
+        beforeAnAmount
         ? 'possible'
         : negationCertainty(tokens, cue, numeric);
     case 'handOff':
-      return ASKS.has(before) && textAt(tokens, cue.next - 1) === 'to'
+      return handsWorkOff(tokens, cue) ? 'plain' : 'possible';
+    case 'exclude':
+      return THIRD_PERSON.has(before) &&
+        /^(wont|never|dont|doesnt)$/.test(textAt(tokens, cue.first)) &&
+        textAt(tokens, cue.next - 1) !== 'include'
         ? 'possible'
         : 'plain';
     case 'narrow':
@@ -143,7 +174,8 @@ function negationCertainty(
         (isContentWord(tokens, cue.next) && KINDS_OF_WORK.has(ahead[1] ?? ''))
       )
         return 'plain';
-      return isContentWord(tokens, cue.next) &&
+      return cue.first > tokens.length * 0.6 &&
+        isContentWord(tokens, cue.next) &&
         ![...ahead, textAt(tokens, cue.first - 1)].includes('so')
         ? 'likely'
         : 'possible';
@@ -151,11 +183,7 @@ function negationCertainty(
       if (after === 'the')
         return numeric.has(cue.next + 1) ? 'possible' : 'plain';
       if (isContentWord(tokens, cue.first - 1)) return 'possible';
-      return isWork
-        ? 'plain'
-        : endsClause(textAt(tokens, cue.first - 1)) && !STATES.has(after)
-          ? 'likely'
-          : 'possible';
+      return isWork ? 'plain' : 'possible';
     case 'nothing':
       return /^(in|inside|on|outside|upstairs|downstairs|above|below|under|behind)$/.test(
         after,
@@ -180,4 +208,20 @@ function negationCertainty(
 function telling(terms: string[]): string[] {
   const particular = terms.filter(term => !GENERAL_TERMS.has(term));
   return particular.length > 0 ? particular : terms;
+}
+
+/** "Backfill by owner" hands work to someone else. "He wired it himself" is history. */
+function handsWorkOff(tokens: Tokens, cue: Run): boolean {
+  if (/^(to|will)$/.test(textAt(tokens, cue.next - 1))) {
+    return (
+      !ASKS.has(textAt(tokens, cue.first - 1)) &&
+      !ONLY_PRESENT.has(textAt(tokens, cue.next))
+    );
+  }
+  const reflexive = /sel(f|ves)$/.test(textAt(tokens, cue.first));
+  return !tokens
+    .slice(Math.max(0, cue.first - (reflexive ? 9 : 2)), cue.first)
+    .some(
+      ({ text }) => HISTORY.has(text) || (reflexive && /[^e]ed$/.test(text)),
+    );
 }

@@ -74,7 +74,11 @@ export function subjectsOf(
     closing === 'only' &&
     (isContentWord(tokens, cue.first - 1) || numeric.has(cue.first - 1)) &&
     !/^(the|doing|do)$/.test(textAt(tokens, cue.next));
-  if (FOLLOWS_ITS_SUBJECT.has(closing) || trailingOnly)
+  if (
+    FOLLOWS_ITS_SUBJECT.has(closing) ||
+    textAt(tokens, cue.first) === 'by' ||
+    trailingOnly
+  )
     return before.length > 0 ? before : after;
   return after.length > 0 ? after : before;
 }

@@ -124,7 +124,7 @@ function isTotal(tokens: Tokens, figure: Figure): boolean {
   return (
     ALREADY_TOTAL.at(tokens, figure.next) !== null ||
     words.some(token =>
-      /^(man|manhours|person|total|labou?r)$/.test(token.text),
+      /^(man|manhours|mhs?|mhrs|person|total|labou?r)$/.test(token.text),
     )
   );
 }

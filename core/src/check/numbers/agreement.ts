@@ -2,6 +2,7 @@ import { MONTH_OF_YEAR } from '../../quantities/dates';
 import { textAt } from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
 import { isPlural } from '../../quantities/wordClasses';
+import { wordList } from '../../quantities/wordSet';
 import { overlap } from '../terms';
 import type { Mention } from './mentions';
 import { valueKey } from './readings';
@@ -13,10 +14,22 @@ const SAID_FOR = new Set(
     .flatMap(pair => [pair, pair.split('=').reverse().join('=')]),
 );
 
+const FILMS = wordList(
+  'plastic poly polyethylen vapor barrier liner film tpo epdm wear visqueen membran',
+);
+
 export function sameUnit(
-  { part: one }: Mention,
-  { part: other }: Mention,
+  { part: one, context }: Mention,
+  { part: other, context: otherContext }: Mention,
 ): boolean {
+  // A film's "mil" is a thousandth of an inch.
+  if (
+    one.unit !== other.unit &&
+    [one.unit, other.unit].includes('mil') &&
+    one.value < 100 &&
+    FILMS.some(term => context.has(term) || otherContext.has(term))
+  )
+    return false;
   return (
     one.unit === other.unit ||
     (one.unit !== null &&
@@ -91,4 +104,35 @@ export function inSmallestUnit({ part }: Mention): string | null {
   return multiple
     ? `${valueKey(part.value * multiple[0])} ${multiple[1]}`
     : null;
+}
+
+const RIVAL_SYSTEMS = [
+  [wordList('in ft yd'), wordList('mm cm m')],
+  [wordList('gal qt'), wordList('L mL')],
+  [wordList('psi'), wordList('bar kPa')],
+  [wordList('lb'), wordList('kg')],
+  [wordList('°F'), wordList('°C')],
+].flatMap(systems => [systems, [...systems].reverse()]);
+
+/** Whether the draft gave a bare number a unit from a system that the note doesn't use. */
+export function isForeignUnit(
+  said: Mention,
+  wrote: Mention,
+  noteUnits: ReadonlySet<string | null>,
+): boolean {
+  const { unit, value } = wrote.part;
+  // Metric trades still buy timber and fittings by the inch, and others post sizes in millimetres.
+  if (
+    said.part.unit ||
+    !unit ||
+    (unit === 'mm'
+      ? value >= 50
+      : (unit === 'in' || unit === 'ft') && value <= 12)
+  )
+    return false;
+  const used = (system: string[] = []): boolean =>
+    system.some(each => noteUnits.has(each));
+  return RIVAL_SYSTEMS.some(
+    ([own, rival]) => own?.includes(unit) && !used(own) && used(rival),
+  );
 }

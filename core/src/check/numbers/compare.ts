@@ -1,6 +1,7 @@
+import { textAt } from '../../quantities/tokens';
 import { groupBy, nearby } from '../lists';
 import type { DraftPassage } from '../passage';
-import { inSmallestUnit, sameUnit } from './agreement';
+import { inSmallestUnit, isForeignUnit, sameUnit } from './agreement';
 import { affinity } from './context';
 import {
   isCoveredBy,
@@ -47,7 +48,12 @@ export function compare(
     mentions.filter(mention => isFirm(mention) && !settled.has(mention));
   const owed = (): Mention[] => open(said).filter(mention => !mention.price);
 
-  const equal = settle(pairEqualValues(said, wrote, keeps));
+  const noteUnits = new Set(said.map(mention => mention.part.unit));
+  const equal = settle(
+    pairEqualValues(said, wrote, (one, other) =>
+      isForeignUnit(one, other, noteUnits) ? null : keeps(one, other),
+    ),
+  );
   const converted = settle(
     pairEqualValues(
       owed().filter(inSmallestUnit),
@@ -96,12 +102,20 @@ export function compare(
       const takenBack = one.figure.corrects?.parts.some(
         part => part.value === other.part.value,
       );
-      const score = likeness(one, other) + (takenBack ? ALIKE_ENOUGH : 0);
+      const score =
+        likeness(one, other) +
+        (takenBack || couldName(one, other) ? ALIKE_ENOUGH : 0);
       const related =
         takenBack ||
         !(one.price || isJustOne(one) || isJustOne(other)) ||
         affinity(one.context, other.context) >= SAME_SUBJECT;
-      return score >= ALIKE_ENOUGH && related && standsFor(one, other)
+      const sameOrder =
+        !one.price ||
+        Math.abs(Math.log10(one.part.value / other.part.value)) < 0.4;
+      return score >= ALIKE_ENOUGH &&
+        related &&
+        sameOrder &&
+        standsFor(one, other)
         ? score
         : null;
     }),
@@ -123,16 +137,24 @@ export function compare(
   const fieldOf = new Map(equal.map(pair => [pair.said, pair.wrote.passage]));
   // Right in one field and wrong in another.
   const contradicted = settle(
-    pairUp(said.filter(isFirm), unexplained(), (one, other) => {
-      const alike =
-        sameUnit(one, other) &&
-        one.figure.kind === other.figure.kind &&
-        fieldOf.get(one) !== other.passage;
-      const subject = affinity(one.context, other.context);
-      return alike && subject >= (other.counts ? 4 : SAME_SUBJECT)
-        ? subject
-        : null;
-    }),
+    pairUp(
+      said.filter(
+        mention =>
+          isFirm(mention) ||
+          textAt(mention.passage.tokens, mention.figure.first) === 'both',
+      ),
+      unexplained(),
+      (one, other) => {
+        const alike =
+          sameUnit(one, other) &&
+          one.figure.kind === other.figure.kind &&
+          fieldOf.get(one) !== other.passage;
+        const subject = affinity(one.context, other.context);
+        return alike && subject >= (other.counts ? 4 : SAME_SUBJECT)
+          ? subject
+          : null;
+      },
+    ),
   );
 
   const moved = new Set(swapped.map(pair => pair.said));
@@ -166,4 +188,13 @@ function missed(unmatched: Mention[], draft: DraftPassage[]): Mention[] {
       mention.thing.length > 0 && !mention.thing.some(term => singles.has(term))
     );
   });
+}
+
+/** A note says "in five twelve" or "at nine" where a draft has a label or a time. */
+function couldName(said: Mention, wrote: Mention): boolean {
+  return (
+    !said.part.unit &&
+    !said.counts &&
+    ['label', 'time', 'date'].includes(wrote.figure.kind)
+  );
 }

@@ -1,5 +1,5 @@
-import type { Figure } from '../../quantities/figure';
-import { phraseTable } from '../../quantities/phrases';
+import type { Figure, QuantityKind } from '../../quantities/figure';
+import { phraseList, phraseTable } from '../../quantities/phrases';
 import { textAt, type Run } from '../../quantities/tokens';
 import {
   endsSentence,
@@ -19,12 +19,17 @@ const ROLES = phraseTable({
   '<new>':
     'new|needs|need|needed|wants|want|to|with|install|now|requires|required|should',
 });
-const PAUSES = wordSet(', and plus but so then + & — - while because whereas');
+const LOCATES = phraseList('in|on|for|at the|a|an, in|on|for');
+const PAUSES = wordSet(
+  ', and plus but so then + & — - while because whereas both all',
+);
 const EXTENTS = wordSet('wide high tall deep long thick apart');
+const NAMES: QuantityKind[] = ['label', 'ordinal', 'weekday'];
 const ROLE_REACH = 3;
 const REACH = 14;
 const WEIGHT = {
   named: 2,
+  located: 1.5,
   disputed: 0.7,
   nextTerm: 0.88,
   pastQuantity: 0.3,
@@ -65,6 +70,16 @@ export function surroundings(
         const joined =
           inFigure.has(at - step) ||
           (textAt(tokens, at - step) === 'of' && inFigure.has(at - 2 * step));
+        const sizes =
+          joined &&
+          (at === from ||
+            (at === from + step && textAt(tokens, from) === 'of'));
+        // A label or a size tells one thing from another as a word does.
+        if (sizes || NAMES.includes(other.kind)) {
+          const name = `${other.kind === 'weekday' ? 'day' : '#'}${other.parts.map(part => part.value).join()}`;
+          if (other.kind !== figure.kind || sizes)
+            context.set(name, Math.max(weight, context.get(name) ?? 0));
+        }
         if (!joined)
           weight *=
             other.kind === figure.kind || other.kind !== 'label'
@@ -111,8 +126,20 @@ export function surroundings(
       }
     }
     if (figure.tentative) return context;
+    const located = LOCATES.at(tokens, named.next);
+    const place = located && terms[located.next];
+    if (place && !inFigure.has(located.next))
+      context.set(place, WEIGHT.located);
     spread(context, figure, 1, owns ? 1 : WEIGHT.disputed);
-    spread(context, figure, -1);
+    // In "5 men saturday 3 men sunday" the words before the 3 finish the last item.
+    const listed =
+      owns &&
+      named.next > named.first &&
+      [2, 3].some(
+        back => inFigure.get(figure.first - back)?.kind === figure.kind,
+      ) &&
+      isContentWord(tokens, figure.first - 1);
+    spread(context, figure, -1, listed ? WEIGHT.disputed : 1);
     for (
       let at = figure.first;
       at > figure.first - ROLE_REACH && !inFigure.has(at - 1);
@@ -131,4 +158,11 @@ export function affinity(one: Context, other: Context): number {
     sum += weight * (other.get(term) ?? 0);
   });
   return sum;
+}
+
+export function withRole(context: Context, role: '<old>' | '<new>'): Context {
+  return new Map([...context].filter(([term]) => !term.startsWith('<'))).set(
+    role,
+    WEIGHT.named,
+  );
 }

@@ -51,7 +51,10 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
 
   const isPrice = priceTest(said);
   const result = compare(
-    said.filter(({ price }) => !price || price.certainty === 'possible'),
+    said.filter(
+      ({ price }) =>
+        price?.certainty !== 'plain' && price?.certainty !== 'likely',
+    ),
     wrote.filter(mention => !isPrice(mention)),
     draft,
   );

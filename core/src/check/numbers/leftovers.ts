@@ -15,6 +15,8 @@ const NAME_REACH = 5;
 export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
   if (!restates(mention, wrote) || !restates(mention, said)) return false;
   if (mention.part.unit && !wrote.part.unit) return false;
+  if (mention.figure.kind !== said.figure.kind && mention.part.value < 100)
+    return false;
   if (
     mention.thing.length === 0 ||
     said.thing.length === 0 ||
@@ -43,6 +45,12 @@ export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
 /** Whether a draft's second mention of a number is about the same thing as its first. */
 export function repeats(mention: DraftMention, { said, wrote }: Pair): boolean {
   if (!plausible(said, mention) || !unitsAgree(wrote, mention)) return false;
+  if (
+    wrote.counts &&
+    dimensionOf(mention.part.unit) &&
+    dimensionOf(mention.part.unit) !== 'pack'
+  )
+    return false;
   const countsAnotherThing =
     mention.counts &&
     wrote.counts &&
@@ -90,6 +98,12 @@ export function onlyRefersBack({
   part,
   passage,
 }: DraftMention): boolean {
+  if (
+    part.value === 1 &&
+    part.unit === 'coat' &&
+    figure.next - figure.first > 2
+  )
+    return true;
   if (figure.kind === 'ordinal')
     return (
       part.value === 2 &&

@@ -4,7 +4,7 @@ import { thingRun } from '../../quantities/things';
 import { textAt } from '../../quantities/tokens';
 import { isPlural } from '../../quantities/wordClasses';
 import { termsIn, type DraftPassage, type Passage } from '../passage';
-import { surroundings, type Context } from './context';
+import { surroundings, withRole, type Context } from './context';
 
 /** One number in a text, with what it is said of. A size or a range has several. */
 export interface Mention<In extends Passage = Passage> {
@@ -44,14 +44,17 @@ export function mentionsIn<In extends Passage>(
       figures[index - 1]?.next !== figure.first &&
       named.next > named.first &&
       isPlural(textAt(tokens, named.next - 1));
-    return figure.parts.map(part => ({
+    return figure.parts.map((part, side) => ({
       passage,
       figure,
       part,
       price,
       thing,
       counts: plural && !part.unit && Number.isInteger(part.value),
-      context,
+      context:
+        figure.kind === 'range' && textAt(tokens, figure.first - 1) === 'from'
+          ? withRole(context, side === 0 ? '<old>' : '<new>')
+          : context,
     }));
   });
 }

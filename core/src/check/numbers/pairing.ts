@@ -88,11 +88,15 @@ export function likeness(said: Mention, wrote: DraftMention): number {
 export function plausible(one: Mention, other: Mention): boolean {
   if (!one.figure.tentative) return true;
   if (!SOUNDALIKES.has(textAt(one.passage.tokens, one.figure.first))) {
+    if (one.figure.kind === 'ordinal' && other.figure.kind === 'amount')
+      return false;
     return sameUnit(one, other) || overlap(one.thing, other.thing) > 0;
   }
   return one.part.unit
     ? sameUnit(one, other)
     : overlap(one.thing, other.thing) > 0 ||
         (one.thing.length === 0 &&
-          (!other.part.unit || other.figure.kind === 'time'));
+          ((!other.part.unit && !other.counts) ||
+            other.figure.kind === 'time' ||
+            textAt(one.passage.tokens, one.figure.next) === 'of'));
 }

@@ -1,56 +1,72 @@
 import { textAt } from '../../quantities/tokens';
+import { wordSet } from '../../quantities/wordSet';
 import { isFirm, type DraftMention, type Mention } from './mentions';
 import { keyOf } from './pairing';
+
+const LEADS_TO_A_SUM = wordSet(
+  'for at ( : , — - about approximately around roughly',
+);
+const SMALLEST_SUM = 20;
 
 /** A draft's number is a price if it is plainly money, or is the price that the note named. */
 export function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
   const named = new Map(
     said
       .filter(mention => mention.price)
-      .map(mention => [keyOf(mention), mention]),
+      .map(mention => [keyOf(mention), mention.price?.certainty]),
   );
   const quantities = new Set(
     said.filter(mention => !mention.price && isFirm(mention)).map(keyOf),
   );
+  const weighs = said.some(mention => mention.part.unit === 'lb');
   return wrote => {
-    if (wrote.price?.certainty === 'plain') return true;
+    const written = wrote.price?.certainty;
+    if (written === 'plain') return true;
     const spoken = named.get(keyOf(wrote));
-    const { tokens } = wrote.passage;
-    const rate =
-      wrote.price !== null &&
-      (wrote.price.next > wrote.figure.next ||
-        /^(each|apiece)$/.test(textAt(tokens, wrote.figure.next)));
-    if (quantities.has(keyOf(wrote))) return rate && spoken !== undefined;
-    if (!spoken)
-      return (
-        (rate &&
-          wrote.price?.certainty === 'likely' &&
-          !Number.isInteger(wrote.part.value)) ||
-        (rate && wrote.part.value >= 40 && !wrote.part.unit)
-      );
-    const bare =
-      wrote.figure.kind === 'amount' &&
-      isFirm(wrote) &&
-      (!wrote.part.unit || wrote.part.unit === 'lb') &&
-      wrote.thing.length === 0;
-    if (spoken.price?.certainty !== 'possible')
-      return bare || wrote.price !== null;
-    return (
-      (rate &&
-        (wrote.part.unit === 'lb' ||
-          textAt(tokens, wrote.figure.first - 1) === 'at')) ||
-      wrote.price?.certainty === 'likely' ||
-      (bare &&
-        /^(for|total)$/.test(
-          textAt(
-            tokens,
-            wrote.figure.first -
-              (/^(:|of|is)$/.test(textAt(tokens, wrote.figure.first - 1))
-                ? 2
-                : 1),
-          ),
-        ) &&
-        wrote.part.value >= 40)
-    );
+    if (quantities.has(keyOf(wrote)))
+      return spoken !== undefined && isRate(wrote);
+    const lead = textAt(wrote.passage.tokens, wrote.figure.first - 1);
+    const cued =
+      written === 'likely' || (written === 'possible' && isBare(wrote));
+    switch (spoken) {
+      case undefined:
+        return (
+          isRate(wrote) &&
+          (written === 'likely' || lead === 'at') &&
+          !wrote.part.unit
+        );
+      case 'plain':
+      case 'likely':
+        return isBare(wrote) || written !== undefined;
+      default:
+        return (
+          wrote.part.value >= SMALLEST_SUM &&
+          (cued ||
+            isRate(wrote) ||
+            (isBare(wrote) &&
+              (lead === 'for' ||
+                (spoken === 'possible' && LEADS_TO_A_SUM.has(lead))))) &&
+          !(wrote.part.unit && weighs)
+        );
+    }
   };
+}
+
+function isRate({ price, figure, passage }: Mention): boolean {
+  return (
+    price !== null &&
+    (price.next > figure.next ||
+      /^(each|apiece)$/.test(textAt(passage.tokens, figure.next)))
+  );
+}
+
+/** A number of nothing, or of pounds. */
+function isBare(mention: Mention): boolean {
+  const { figure, part, thing } = mention;
+  return (
+    figure.kind === 'amount' &&
+    isFirm(mention) &&
+    (part.unit ?? 'lb') === 'lb' &&
+    thing.length === 0
+  );
 }

@@ -19,12 +19,14 @@ export function chooserFor(
     }
   }
   const borneOut = (reading: Reading, index: number): boolean =>
-    reading.every(figure =>
-      figure.parts.every((part: Part) =>
-        (index > 0 && isWhen(figure) ? dated : values).has(
-          valueKey(part.value),
+    reading.every(
+      figure =>
+        figure.tentative ||
+        figure.parts.every((part: Part) =>
+          (index > 0 && isWhen(figure) ? dated : values).has(
+            valueKey(part.value),
+          ),
         ),
-      ),
     );
   return readings =>
     (readings.length > 1 && readings.find(borneOut)) || readings[0];
