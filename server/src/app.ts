@@ -18,7 +18,11 @@ import {
 } from './entitlements';
 import { replyWithError } from './http/errorReplies';
 import { ApiError } from './http/errors';
-import { loggerOptions, type LogOptions } from './http/logging';
+import {
+  loggerOptions,
+  OneLinePerRequest,
+  type LogOptions,
+} from './http/logging';
 import { serviceRoutes } from './http/serviceRoutes';
 import type { App } from './http/types';
 import { photoRoutes } from './photos';
@@ -45,11 +49,14 @@ export async function buildApp(
   function stamped(reply: FastifyReply): FastifyReply {
     // A connection kept alive would hold up the shutdown.
     if (closing) reply.header('connection', 'close');
-    return reply.header(SERVER_TIME_HEADER, deps.now().getTime());
+    return reply
+      .header('cache-control', 'no-store')
+      .header(SERVER_TIME_HEADER, deps.now().getTime());
   }
 
   const app: App = fastify({
     logger: loggerOptions(log),
+    logController: new OneLinePerRequest(),
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest photo on a weak signal.

@@ -98,6 +98,7 @@ test.each([
 ])('%s answers %i, naming "%s"', async (route, status, cause, options) => {
   const reply = await user.call(...route.split(' '), options);
   expect(reply.status).toBe(status);
+  expect(reply.headers.get('cache-control')).toBe('no-store');
   expect(reply.body).toEqual({
     code: expect.any(String),
     message: expect.stringContaining(cause),

@@ -1,4 +1,9 @@
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export interface LogOptions {
   level: string;
@@ -19,4 +24,17 @@ export function loggerOptions(log: LogOptions): FastifyServerOptions['logger'] {
       }),
     },
   };
+}
+
+export class OneLinePerRequest extends LogController {
+  incomingRequest(): void {}
+
+  requestCompleted(
+    err: Error | null,
+    req: FastifyRequest,
+    res: FastifyReply,
+  ): void {
+    if (err) return super.requestCompleted(err, req, res);
+    res.log.info({ req, res, responseTime: res.elapsedTime }, 'answered');
+  }
 }
