@@ -167,6 +167,7 @@ describe('pulling', () => {
       cursor: 0,
       more: false,
       highestNumber: 0,
+      history: null,
     });
   });
 

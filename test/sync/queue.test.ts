@@ -7,7 +7,7 @@ import { removeTicket, reopen } from '../../src/store/tickets/lifecycle';
 import { recordOn, writeDraft } from '../support/offlinePhone';
 import { bytesOfPhoto } from '../support/phone';
 import { draftTicket } from '../support/tickets';
-import { ticketsOnPhone, unsentOn, until } from './support/helpers';
+import { byId, ticketsOnPhone, unsentOn, until } from './support/helpers';
 import { faults, setUpSite, sign, sync, takePhoto } from './support/site';
 
 const site = setUpSite();
@@ -167,10 +167,12 @@ test('a server restored from a backup gets back what the phone has', async () =>
   for (const table of ['tickets', 'ticket_counters', 'photos']) {
     await pool.query(`delete from ${table}`);
   }
-  await putElsewhere(backedUp);
+  // Another device gets there first, and takes the count past this phone's cursor.
+  const others = [draftTicket({ number: 2 }), draftTicket({ number: 3 })];
+  for (const ticket of [...others, backedUp]) await putElsewhere(ticket);
   await sync(phone, phone);
 
-  expect(await ticketsOnPhone(phone)).toEqual([signed]);
-  expect(await site.stored()).toEqual([signed]);
+  expect(await ticketsOnPhone(phone)).toEqual(byId([...others, signed]));
+  expect(await site.stored()).toEqual(byId([...others, signed]));
   expect(await photoOnServer(photoId)).toEqual(bytesOfPhoto(photoId));
 });

@@ -31,6 +31,8 @@ export const ticketChangesSchema = z.object({
   more: z.boolean(),
   /** The highest ticket number that the account ever stored, deleted ones too. */
   highestNumber: z.int(),
+  /** Null before the first ticket. A new one means that the server was restored from a backup. */
+  history: idSchema.nullable(),
 });
 
 export type TicketChanges = z.infer<typeof ticketChangesSchema>;

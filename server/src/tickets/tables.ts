@@ -7,6 +7,8 @@ export interface TicketTables {
     user_id: string;
     last_change: Generated<number>;
     highest_number: Generated<number>;
+    /** The operator renews it after restoring a backup. */
+    history: Generated<string>;
   };
   tickets: {
     user_id: string;

@@ -16,6 +16,8 @@ const FIRST_PAGE = 50;
 export interface Counters {
   /** How far this phone has pulled. */
   cursor: number;
+  /** The server's history that `cursor` counts in. */
+  history: string | null;
   highestNumber: number;
   /** The server's clock less this phone's, in milliseconds. */
   clockOffset: number;
@@ -63,8 +65,9 @@ export async function openAccountDisk(
   const keysOf = (prefix: string): string[] =>
     allKeys.filter(key => key.startsWith(prefix));
   const [account = null] = await readAll<SavedAccount>(['account']);
-  let [counters = { cursor: 0, highestNumber: 0, clockOffset: 0 }] =
-    await readAll<Counters>(['counters']);
+  let [
+    counters = { cursor: 0, history: null, highestNumber: 0, clockOffset: 0 },
+  ] = await readAll<Counters>(['counters']);
   const outbox = await readAll<OutboxItem>(keysOf('outbox/'));
   const photosToSettle = new Set(await readAll<string>(keysOf('settle/')));
 

@@ -52,9 +52,11 @@ const pull =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, { api, disk }) => {
     for (let more = true; more;) {
-      const page = await getChanges(api, disk.counters().cursor);
-      // The count runs backwards only when the server was restored from a backup.
-      if (page.cursor < disk.counters().cursor) {
+      const { cursor, history } = disk.counters();
+      const page = await getChanges(api, cursor);
+      const serverWasRestored =
+        page.cursor < cursor || (cursor > 0 && page.history !== history);
+      if (serverWasRestored) {
         await dispatch(queueEverything());
         disk.setCounters({ cursor: 0 });
         continue;
@@ -62,6 +64,7 @@ const pull =
       dispatch(adopt(page.tickets, page.deleted));
       disk.setCounters({
         cursor: page.cursor,
+        history: page.history,
         highestNumber: Math.max(
           page.highestNumber,
           disk.counters().highestNumber,

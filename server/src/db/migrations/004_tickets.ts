@@ -5,7 +5,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table ticket_counters (
       user_id uuid primary key references users on delete cascade,
       last_change integer not null default 0,
-      highest_number integer not null default 0
+      highest_number integer not null default 0,
+      history uuid not null default gen_random_uuid()
     );
 
     create table tickets (
