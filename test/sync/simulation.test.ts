@@ -20,7 +20,8 @@ import {
 } from './support/helpers';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 25);
-const STEPS = 120;
+const JOBS = 3;
+const STEPS_A_JOB = 40;
 const NETWORK_ODDS = { move: 21, lose: 1, delay: 1, repeat: 1 };
 const EVENT_ODDS = {
   act: 16,
@@ -87,7 +88,7 @@ async function syncWithoutFaults({ devices, network }) {
 
 async function liveThroughFaults(world) {
   const { devices, network, chance } = world;
-  for (let step = 0; step < STEPS; step += 1) {
+  for (let step = 0; step < STEPS_A_JOB; step += 1) {
     server.clock.advance(chance.pick([0, 1000]));
     await events[chance.weighted(EVENT_ODDS)](chance.pick(devices), world);
     await phonesAtRest();
@@ -138,11 +139,12 @@ test.each(Array.from({ length: SEEDS }, (_, i) => i + 1))(
     const world = { user, chance, network, devices, ledger: createLedger() };
     try {
       for (const device of devices) await device.restart();
-      // All three start with one ticket, so that they contend from the first step.
-      await actionsOn(devices[0].phone, world).create();
-      await syncWithoutFaults(world);
-
-      await liveThroughFaults(world);
+      for (let job = 0; job < JOBS; job += 1) {
+        // All three hold the job's draft before the faults begin, so that they contend for it.
+        world.job = await actionsOn(devices[0].phone, world).create();
+        await syncWithoutFaults(world);
+        await liveThroughFaults(world);
+      }
 
       await syncWithoutFaults(world);
       while (await network.deliverStray());

@@ -32,16 +32,18 @@ export const ACTION_ODDS = {
 };
 
 /** What a user does, through the thunks that the screens call. The ledger hears of it once it is saved. */
-export function actionsOn(phone, { chance, ledger }) {
+export function actionsOn(phone, { chance, ledger, job }) {
   const { dispatch } = phone;
   const words = () => chance.bytes(4).toString('hex');
   const current = ({ id }) => recordOn(phone, id).ticket;
 
   const onTicket = (statuses, act, record) => async () => {
+    const fitting = phone
+      .state()
+      .tickets.summaries.filter(({ status }) => statuses.includes(status));
+    const ofJob = fitting.filter(({ reference }) => reference === job);
     const summary = chance.pick(
-      phone
-        .state()
-        .tickets.summaries.filter(({ status }) => statuses.includes(status)),
+      ofJob.length > 0 && chance.below(5) > 0 ? ofJob : fitting,
     );
     if (!summary) return create();
     const { ticket } = await dispatch(openTicket(summary.id));
@@ -64,6 +66,7 @@ export function actionsOn(phone, { chance, ledger }) {
     });
     if (await dispatch(save()))
       ledger.edited({ updatedAt: '', photos: [] }, current({ id }));
+    return current({ id }).reference;
   }
 
   return {
