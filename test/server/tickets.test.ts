@@ -119,6 +119,18 @@ describe('storing', () => {
   });
 });
 
+test('deleting the account during writes fails neither', async () => {
+  await put(draftTicket());
+  async function writeUntilRefused() {
+    const { status } = await put(approved());
+    return status === 200 ? writeUntilRefused() : status;
+  }
+  const writers = Promise.all(many(8, writeUntilRefused));
+  await put(draftTicket());
+  expect((await user.call('DELETE', '/account')).status).toBe(204);
+  expect(await writers).toEqual(many(8, () => 401));
+});
+
 describe('numbers', () => {
   const numberGiven = async ticket => (await put(ticket)).body.number;
 

@@ -1,5 +1,6 @@
 import { imageIdsOf } from '@sayslip/core';
 import type { Pool } from 'pg';
+import { unauthorized } from '../http/errors';
 import type { Version } from './merge';
 
 export type Queryable = Pick<Pool, 'query'>;
@@ -13,6 +14,9 @@ export interface Reading {
   /** Another ticket has the incoming version's number. */
   numberTaken: boolean;
 }
+
+// Deleting an account locks its user and then its counter. The other order would deadlock with it.
+const HELD_USER = 'users where id = $1 for key share';
 
 const numberOf = (version: Version): number | null =>
   version.status === 'deleted' ? null : version.number;
@@ -54,7 +58,8 @@ export async function writeRow(
     name: 'write ticket',
     text: `
       with counted as (
-        insert into ticket_counters as counter values ($1, 1, coalesce($3, 0))
+        insert into ticket_counters as counter
+        select id, 1, coalesce($3, 0) from ${HELD_USER}
         on conflict (user_id) do update set
           last_change = counter.last_change + 1,
           highest_number = greatest(counter.highest_number, $3)
@@ -94,12 +99,13 @@ export async function withTicketsLocked<Result>(
   const client = await pool.connect();
   try {
     await client.query('begin');
-    await client.query({
+    const { rowCount } = await client.query({
       name: 'lock tickets',
-      text: `insert into ticket_counters as counter values ($1)
+      text: `insert into ticket_counters as counter select id from ${HELD_USER}
              on conflict (user_id) do update set last_change = counter.last_change`,
       values: [userId],
     });
+    if (rowCount === 0) throw unauthorized();
     const result = await work(client);
     await client.query('commit');
     client.release();
