@@ -6,7 +6,9 @@ import './views.css';
 const pdfPages = import('./pdfPages');
 
 async function showPages(uri: string, tray: HTMLElement): Promise<void> {
-  for await (const page of (await pdfPages).drawPages(uri)) {
+  // A browser that shrinks a canvas by much more than half breaks up its text.
+  const pixelsWide = 2 * (tray.clientWidth || innerWidth);
+  for await (const page of (await pdfPages).drawPages(uri, pixelsWide)) {
     if (!tray.isConnected) return;
     tray.append(page);
   }

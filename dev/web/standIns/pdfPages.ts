@@ -5,20 +5,20 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 
-const PIXELS_PER_POINT = 2;
-
 GlobalWorkerOptions.workerSrc = workerUrl;
 const worker = new PDFWorker();
 
 export async function* drawPages(
   url: string,
+  pixelsWide: number,
 ): AsyncGenerator<HTMLCanvasElement> {
   const data = await (await fetch(url)).arrayBuffer();
   const pdf = await getDocument({ data, worker }).promise;
   try {
     for (let number = 1; number <= pdf.numPages; number++) {
       const page = await pdf.getPage(number);
-      const viewport = page.getViewport({ scale: PIXELS_PER_POINT });
+      const scale = pixelsWide / page.getViewport({ scale: 1 }).width;
+      const viewport = page.getViewport({ scale });
       const canvas = document.createElement('canvas');
       canvas.width = viewport.width;
       canvas.height = viewport.height;
