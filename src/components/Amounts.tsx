@@ -1,9 +1,15 @@
-import { formatMoney, type Totals } from '@sayslip/core';
+import {
+  formatMoney,
+  lineTotal,
+  type LaborLine,
+  type MaterialLine,
+  type Totals,
+} from '@sayslip/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '../ui';
 
-export function AmountRow({
+function AmountRow({
   label,
   amount,
   testID,
@@ -19,6 +25,36 @@ export function AmountRow({
       </Text>
       <Text testID={testID}>{amount}</Text>
     </Row>
+  );
+}
+
+export function LineAmount({
+  line,
+  currency,
+}: {
+  line: LaborLine | MaterialLine;
+  currency: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const money = (amount: string): string => formatMoney(amount, currency);
+  const [kind, detail] =
+    'hours' in line
+      ? [
+          t('ticket.labor'),
+          t('ticket.laborDetail', {
+            hours: line.hours,
+            rate: money(line.rate),
+          }),
+        ]
+      : [
+          t('ticket.materials'),
+          `${`${line.quantity} ${line.unit}`.trim()} × ${money(line.unitPrice)}`,
+        ];
+  return (
+    <AmountRow
+      label={`${line.description || kind}, ${detail}`}
+      amount={money(lineTotal(line))}
+    />
   );
 }
 

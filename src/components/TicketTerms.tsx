@@ -1,14 +1,8 @@
-import {
-  formatMoney,
-  lineTotal,
-  ticketTotals,
-  type Business,
-  type Ticket,
-} from '@sayslip/core';
+import { ticketTotals, type Business, type Ticket } from '@sayslip/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Labeled, Rule, Stack, Text } from '../ui';
-import { AmountRow, TotalRows } from './Amounts';
+import { LineAmount, TotalRows } from './Amounts';
 
 /** What the customer agrees to. It never shows the note. */
 export function TicketTerms({
@@ -19,8 +13,6 @@ export function TicketTerms({
   business: Business;
 }): ReactElement {
   const { t } = useTranslation();
-  const money = (amount: string): string =>
-    formatMoney(amount, business.currency);
   const parties = t(
     business.businessName ? 'approval.parties' : 'approval.forCustomer',
     {
@@ -42,28 +34,9 @@ export function TicketTerms({
         {(ticket.noCharge
           ? []
           : [...ticket.laborLines, ...ticket.materialLines]
-        ).map(line => {
-          const [kind, detail] =
-            'hours' in line
-              ? [
-                  t('ticket.labor'),
-                  t('ticket.laborDetail', {
-                    hours: line.hours,
-                    rate: money(line.rate),
-                  }),
-                ]
-              : [
-                  t('ticket.materials'),
-                  `${`${line.quantity} ${line.unit}`.trim()} × ${money(line.unitPrice)}`,
-                ];
-          return (
-            <AmountRow
-              key={line.id}
-              label={`${line.description || kind}, ${detail}`}
-              amount={money(lineTotal(line))}
-            />
-          );
-        })}
+        ).map(line => (
+          <LineAmount key={line.id} line={line} currency={business.currency} />
+        ))}
         <TotalRows
           totals={ticketTotals(ticket)}
           taxPercent={ticket.taxPercent}

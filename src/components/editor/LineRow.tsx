@@ -4,17 +4,31 @@ import {
   type LaborLine,
   type MaterialLine,
 } from '@sayslip/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FIELDS, fieldKey, type FieldName } from '../../models/fields';
 import { useAppDispatch } from '../../store/hooks';
 import { removeLine } from '../../store/tickets/lines';
 import { typeInto } from '../../store/tickets/typing';
-import { Cell, LinkButton, Row, Rule, space, Stack, Text } from '../../ui';
+import {
+  Cell,
+  Icon,
+  LinkButton,
+  Row,
+  Rule,
+  space,
+  Stack,
+  Tappable,
+  Text,
+} from '../../ui';
+import { LineAmount } from '../Amounts';
 import { CheckedField } from '../CheckedField';
 
-const styles = StyleSheet.create({ foot: { marginVertical: -space.sm } });
+const styles = StyleSheet.create({
+  folded: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  foot: { marginVertical: -space.sm },
+});
 
 interface Props {
   ticketId: string;
@@ -25,6 +39,8 @@ interface Props {
   required: boolean;
   /** The line was just added, so its first blank takes the keyboard. */
   fresh: boolean;
+  /** In a long list, a finished line is one row of text until it is tapped. */
+  foldable: boolean;
 }
 
 export const LineRow = memo(function Line({
@@ -35,6 +51,7 @@ export const LineRow = memo(function Line({
   unread,
   required,
   fresh,
+  foldable,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -43,6 +60,20 @@ export const LineRow = memo(function Line({
     ? line.hours && line.rate
     : line.quantity && line.unitPrice;
   const isBlank = !(isLabor ? line.hours : line.quantity);
+
+  const [unfolded, setUnfolded] = useState(!foldable || fresh);
+  if (!unfolded) {
+    if (!isPriced || Object.keys(unread).some(key => key.startsWith(line.id)))
+      setUnfolded(true);
+    return (
+      <Tappable onPress={() => setUnfolded(true)} style={styles.folded}>
+        <Stack fill>
+          <LineAmount line={line} currency={currency} />
+        </Stack>
+        <Icon name="edit-2" size={16} color="link" />
+      </Tappable>
+    );
+  }
 
   function field(name: FieldName, value: string): ReactElement {
     const { amount } = FIELDS[name];

@@ -8,6 +8,8 @@ import { addLines, type NewLines } from '../../store/tickets/lines';
 import { Card, Chip, FieldError, Labeled, LinkButton, Row } from '../../ui';
 import { LineRow } from './LineRow';
 
+const MOST_UNFOLDED_LINES = 5;
+
 function offerLabel({ suggestion, words }: OfferedLine, t: TFunction): string {
   if (suggestion.kind === 'flatPrice') return t('editor.flatPrice', { words });
   return suggestion.kind === 'labor' && suggestion.crew
@@ -97,6 +99,7 @@ export const LinesCard = memo(function Lines({
           line={line}
           place={index + 1}
           fresh={line.id === addedId}
+          foldable={lines.length > MOST_UNFOLDED_LINES}
         />
       ))}
       {untaken.length > 0 && (

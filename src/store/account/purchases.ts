@@ -69,16 +69,19 @@ const claim =
 
 export const buyTier =
   (tier: PaidTier): Thunk<Promise<PurchaseOutcome>> =>
-  (dispatch, getState, { devices }) =>
-    devices.billing
-      .purchase(tier, getState().account.user.id)
-      .then<PurchaseOutcome, PurchaseOutcome>(
-        result =>
-          result.status === 'purchased'
-            ? dispatch(claim([result.purchase]))
-            : result.status,
-        () => 'storeFailed',
-      );
+  async (dispatch, getState, { devices: { billing } }) => {
+    try {
+      // The store would charge to change another account's subscription, which this one then can't use.
+      const held = await dispatch(verifyAll(await billing.heldPurchases()));
+      if (held.includes('otherAccount')) return 'otherAccount';
+      const result = await billing.purchase(tier, getState().account.user.id);
+      return result.status === 'purchased'
+        ? await dispatch(claim([result.purchase]))
+        : result.status;
+    } catch {
+      return 'storeFailed';
+    }
+  };
 
 export const restorePurchases =
   (): Thunk<Promise<PurchaseOutcome>> =>

@@ -6,6 +6,8 @@ import { radius, themedStyles } from '../theme';
 import { useFieldStyles } from './TextField';
 
 const useStyles = themedStyles(({ colors }) => ({
+  // The cells show the digits; the input over them only takes the typing.
+  unseen: { color: 'transparent' },
   cells: { gap: 6 },
   cell: {
     flex: 1,
@@ -46,6 +48,7 @@ export function CodeInput({
       value={value}
       onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, digits))}
       rootStyle={styles.cells}
+      textInputStyle={styles.unseen}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}
