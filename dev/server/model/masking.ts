@@ -1,8 +1,9 @@
 import {
   checkDraft,
   readQuantities,
-  type DraftCheck,
+  type Finding,
   type Quantity,
+  type Span,
 } from '@sayslip/core';
 import { anyOf, everywhere, pattern } from './vocabulary';
 
@@ -14,14 +15,16 @@ const TAKING_BACK =
   anyOf(`no, nope, nah, wait, sorry, actually, oops, or rather, rather, well, scratch, strike, make that, make it,
   I mean, correction, hang on, hold on, my bad, call it, um, uh`);
 
-/** What the check would miss if this text were left out of a draft. */
-export function factsIn(text: string): DraftCheck {
-  return checkDraft(text, {
-    title: '',
-    scope: '',
-    reason: '',
-    approvalWording: '',
-  });
+export function findingsOf(note: string, scope: string): Finding[] {
+  const draft = { title: '', scope, reason: '', approvalWording: '' };
+  return checkDraft(note, draft).findings;
+}
+
+/** Only what the check would refuse: a number that merely may be a price stays in. */
+function pricesIn(note: string): Span[] {
+  return findingsOf(note, note).flatMap(({ kind, draft }) =>
+    kind === 'price' && draft ? draft : [],
+  );
 }
 
 function letterOf({ retracted, unit }: Quantity): string {
@@ -41,11 +44,10 @@ export function maskQuantities(note: string): {
   const quantities = readQuantities(plain);
   const words = quantities.map(({ start, end }) => plain.slice(start, end));
   const spans = [
-    ...factsIn(plain).prices.map(span => ({ ...span, mask: PRICE })),
+    ...pricesIn(plain).map(span => ({ ...span, mask: PRICE })),
     ...quantities.map((quantity, index) => ({
       ...quantity,
-      mask:
-        quantity.kind === 'price' ? PRICE : `__${letterOf(quantity)}${index}`,
+      mask: `__${letterOf(quantity)}${index}`,
     })),
   ].sort((a, b) => a.start - b.start);
 

@@ -39,6 +39,7 @@ const TIDYING: Rule[] = [
   [pattern`(?<!\b${PREPOSITION} )\bits\b`, "it's"],
   [pattern`\b(${ARTICLE}|root|to|will|could|can) because\b`, '$1 cause'],
   [pattern` [+&] `, ' and '],
+  [pattern` like (?:s?he|they) (?:told me|said)(?: when I [a-z]+ it)?`, ''],
 ];
 
 /** Spells shorthand out, and drops the noises of speech. */

@@ -6,7 +6,7 @@ import {
   type DraftRequest,
 } from '@sayslip/core';
 import { clausesOf, type Clause } from './clauses';
-import { factsIn, maskQuantities } from './masking';
+import { findingsOf, maskQuantities } from './masking';
 import { asWriting } from './speech';
 import { titleOf } from './title';
 import { capitalized, forCustomer, isChatter } from './wording';
@@ -48,7 +48,7 @@ export function tidy({ type, roughNote }: DraftRequest): Draft {
   const clauses = clausesOf(asWriting(masked)).flatMap(({ text, after }) => {
     const reworded = forCustomer(text);
     const idle =
-      isChatter(text) && factsIn(unmask(reworded)).findings.length === 0;
+      isChatter(text) && findingsOf(unmask(reworded), '').length === 0;
     return idle || !/[\p{L}\d]/u.test(reworded)
       ? []
       : { text: reworded, after };

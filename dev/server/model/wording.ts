@@ -52,7 +52,6 @@ const REPHRASING: Rule[] = [
     pattern`^(?:${SUBJECT} )?(?:told (?:her|him|them)|said|says) (?:that )?`,
     '',
   ],
-  [pattern` like (?:s?he|they) (?:told me|said).*`, ''],
   [pattern`^${WANTS} to go with `, 'use '],
   [pattern`^${WANTS} (?:us |me )?to (?=${VERB})`, ''],
   [pattern`^${WANTS} (?!to )(?=.* (?:instead of|not) )`, 'use '],
