@@ -112,8 +112,10 @@ function readSplit(
   const tentative =
     count.value === 1 &&
     rest.value >= 10 &&
-    namesASize(tokens, whole) &&
-    thingOf(tokens, whole).length > 0;
+    ((namesASize(tokens, whole) && thingOf(tokens, whole).length > 0) ||
+      /^(new|old|other|another|that|this|each)$/.test(
+        textAt(tokens, first - 1),
+      ));
   return [
     { ...figureOf('amount', [{ ...count, unit: null, first }]), tentative },
     build(tokens, count.next, rest),

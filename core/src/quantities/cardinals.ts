@@ -83,7 +83,8 @@ function withRest(
   return rest &&
     rest.value > 0 &&
     rest.value < head.value &&
-    !isScale(textAt(tokens, rest.next)) &&
+    textAt(tokens, rest.next) !== 'hundred' &&
+    (SCALES.get(textAt(tokens, rest.next)) ?? Infinity) > head.value &&
     !DENOMINATORS.has(textAt(tokens, rest.next))
     ? { value: head.value + rest.value, next: rest.next }
     : head;

@@ -5,6 +5,7 @@ import { readHalves, readNumber, readOrdinal } from './numbers';
 import { SOUNDALIKES } from './numberWords';
 import { readTime } from './times';
 import { textAt, type Tokens } from './tokens';
+import { dimensionOf } from './units';
 import { wordSet } from './wordSet';
 
 const RANGE_WORDS = wordSet('to through thru or till til until -');
@@ -22,7 +23,11 @@ export function chain(tokens: Tokens, head: Part): Figure {
       last.next + 1,
       readSpokenSide(tokens, last.next + 1),
     );
-    if (!side) break;
+    if (
+      !side ||
+      (!last.unit && textAt(tokens, last.next) === 'x' && isCounted(side))
+    )
+      break;
     sides.push(side);
     last = side;
   }
@@ -32,11 +37,13 @@ export function chain(tokens: Tokens, head: Part): Figure {
   if (conductors) return figureOf('size', [head, conductors]);
   const top = joinsRange(tokens, head) && readPart(tokens, head.next + 1, null);
   return top && (!head.unit || head.unit === top.unit)
-    ? shareUnit(figureOf('range', [head, top]))
+    ? shareUnit(figureOf('range', [scaledLike(tokens, head, top), top]))
     : figureOf('amount', [head]);
 }
 
 function joinsSides(tokens: Tokens, last: Part): boolean {
+  // "3 hrs x 2 techs" is no size.
+  if (dimensionOf(last.unit) === 'duration') return false;
   const word = textAt(tokens, last.next);
   return (
     word === 'x' ||
@@ -101,4 +108,24 @@ function shareUnit(figure: Figure): Figure {
     part.unit ? part : { ...part, unit, borrowedUnit: true },
   );
   return { ...figure, parts };
+}
+
+/** "Seven to eight hundred" starts at 700. */
+function scaledLike(tokens: Tokens, bottom: Part, top: Part): Part {
+  const words = tokens.slice(top.first, top.next).map(token => token.text);
+  const scale = words.includes('thousand')
+    ? 1000
+    : words.includes('hundred')
+      ? 100
+      : 1;
+  return bottom.value * scale < top.value
+    ? { ...bottom, value: bottom.value * scale }
+    : bottom;
+}
+
+/** The 4 of "4 x 20A" or "4 x 25kg" is a count. */
+function isCounted({ unit }: Part): boolean {
+  return ['rating', 'weight', 'volume', 'pack'].includes(
+    dimensionOf(unit) ?? '',
+  );
 }

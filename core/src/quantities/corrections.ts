@@ -92,7 +92,7 @@ function cueBetween(
     )
       return 'tight';
     if (
-      leadsStraightOn ||
+      (leadsStraightOn && textAt(tokens, at) !== 'call') ||
       textAt(tokens, at) === 'sorry' ||
       textAt(tokens, right.first - 1) === textAt(tokens, left.first - 1)
     )

@@ -1,6 +1,7 @@
 import { readCardinal } from './cardinals';
 import { figureOf, type Figure, type Part } from './figure';
 import { readOrdinal } from './numbers';
+import { ORDINALS } from './numberWords';
 import { textAt, type Tokens } from './tokens';
 import { readUnit } from './units';
 import { numbered } from './wordSet';
@@ -62,7 +63,10 @@ function readMonth(tokens: Tokens, first: number): Part | null {
 }
 
 function readDay(tokens: Tokens, first: number): Part | null {
-  const day = readOrdinal(tokens, first) ?? readCardinal(tokens, first);
+  const named = ORDINALS.get(textAt(tokens, first));
+  const day = named
+    ? { value: named, next: first + 1 }
+    : (readOrdinal(tokens, first) ?? readCardinal(tokens, first));
   return day && Number.isInteger(day.value) && day.value <= 31
     ? { value: day.value, unit: null, first, next: day.next }
     : null;

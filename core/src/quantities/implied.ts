@@ -76,7 +76,7 @@ export function readSoundalike(tokens: Tokens, first: number): Figure | null {
   const mayCount =
     isContentWord(tokens, first + 1) ||
     tokens[first + 1]?.kind === 'digits' ||
-    noun === 'of' ||
+    /^(of|in|on|for|at|by|more|per)$/.test(textAt(tokens, first + 1)) ||
     expected;
   return mayCount ? { ...figure, tentative: true } : null;
 }

@@ -21,7 +21,7 @@ export function readQuantities(text: string): Quantity[] {
   const likeliest = scan(tokens).flatMap(readings => readings[0]);
   return markRetractions(tokens, likeliest)
     .filter(figure => !figure.tentative && figure.kind !== 'weekday')
-    .map(figure => {
+    .map((figure, index, all) => {
       const price = priceSense(tokens, figure);
       return {
         kind: price ? 'price' : figure.kind,
@@ -30,7 +30,10 @@ export function readQuantities(text: string): Quantity[] {
         retracted: figure.retracted === true,
         ...spanOf(tokens, {
           first: figure.first,
-          next: price?.next ?? figure.next,
+          next: Math.min(
+            price?.next ?? figure.next,
+            all[index + 1]?.first ?? Infinity,
+          ),
         }),
       };
     });

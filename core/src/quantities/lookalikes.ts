@@ -1,25 +1,28 @@
+import { isOh, readBelowHundred, readCardinal } from './cardinals';
 import type { Figure } from './figure';
 import { phraseList } from './phrases';
 import { textAt, type Tokens } from './tokens';
+import { readUnit } from './units';
 import { endsSentence, isContentWord, isPlural } from './wordClasses';
 import { wordSet } from './wordSet';
 
 const IDIOMS = phraseList(`
-  one sec|second|moment, one more|other|last? thing, one by|on one, one way or, one another,
+  one sec|second|moment, one more|other|last? thing, one on one, one way or, one another,
   one and the same,
  one look|glance|reason|word|idea|problem|catch|issue|question|option|bit|heck|hell|time|point|way|good|whiff|touch|poke|tug|snag|note|quick|too|wrinkle|surprise,
- one of those things|days|jobs, at one point, no one, in one go|piece|shot,
+ one of those things|days|jobs, at one point, in one go|piece|shot,
   all in one, day|square one, one at a time, second thought|thoughts|guess|opinion|hand,
   third party|parties, first thing|off|aid, first of all, at first, twenty four seven,
   24 / 7, fifty fifty, two cents worth, my two cents, two birds, one stone, six of one,
-  a million times|things|pieces, half the time, time and a|one half, half down|upfront|now|deposit, half up front, half a mind, other|better half,
+  a million times|things|pieces, like a million, what a day|week, a day|week from hell, not an inch, half the guys|crew|morning|night,
+ half the time, time and a|one half, half down|upfront|now|deposit, half up front, half a mind, other|better half,
   the|nice|young|old|older|elderly|lovely couple, a couple of? things, couple of? things, two things,
-  a hundred percent sure|certain|on|with|in|behind|agree|right|happy, nine times out of ten,
+  a hundred percent sure|certain|behind|agree|right|happy, a hundred percent on board, nine times out of ten,
  second|third|fourth|fifth|tenth|hundredth time, not a hundred percent, two and two together, think twice,
- ten foot pole, fifth wheel, whole nine yards, two left feet, in two minds, ones|tens of,
- 100 % sure|certain, ten four, call it a day, two secs|ticks, b 4`);
+ with a ten foot pole, fifth wheel, whole nine yards, two left feet, in two minds, ones|tens of,
+ 100 % sure|certain,  call it a day, two secs|ticks, b 4`);
 const POINTS_AT_ONE = wordSet(
-  'the that this which each every any another a an other new old same either',
+  'the that this which each every any another a an other new old same either no',
 );
 const ORDERED = wordSet(
   'floor story storey level coat fix course row step stair tread of',
@@ -37,7 +40,19 @@ export function skipLookalike(tokens: Tokens, at: number): number | null {
   const label =
     textAt(tokens, at) === 'b' &&
     (tokens[at]?.capital || tokens[at + 1]?.gap !== 'none');
-  return label ? null : (IDIOMS.at(tokens, at)?.next ?? null);
+  const idiom = label ? null : IDIOMS.at(tokens, at);
+  const decimal =
+    idiom &&
+    textAt(tokens, idiom.next - 1) === 'point' &&
+    (isOh(tokens, idiom.next) || readBelowHundred(tokens, idiom.next));
+  // "In one" is an idiom, and "in one hour" is not.
+  const runsOn =
+    idiom &&
+    textAt(tokens, idiom.next - 1) === 'one' &&
+    isContentWord(tokens, idiom.next) &&
+    (readUnit(tokens, idiom.next) ||
+      readCardinal(tokens, idiom.next - 1)?.next !== idiom.next);
+  return idiom && !decimal && !runsOn ? idiom.next : null;
 }
 
 /** The tokens that number a list: "1." or "(1)", then "2." and so on. */
@@ -102,6 +117,8 @@ export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
       return (
         !isContentWord(tokens, next) && textAt(tokens, first - 1) !== 'the'
       );
+    case 'zero':
+      return isContentWord(tokens, next);
     case 'half':
       return HALF_DONE.test(after);
     default:

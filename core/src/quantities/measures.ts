@@ -40,6 +40,8 @@ export function measure(tokens: Tokens, first: number, number: Cardinal): Part {
 /** One of a unit, with no number said: "an hour", "extra day", "inch and a half". */
 export function readLoneUnit(tokens: Tokens, first: number): Part | null {
   const at = ONE.at(tokens, first)?.next ?? first;
+  if (textAt(tokens, at) === 'fortnight')
+    return { value: 2, unit: 'week', first, next: at + 1 };
   const read = readUnitName(tokens, at);
   if (!read || isPlural(textAt(tokens, read.next - 1))) return null;
   const part = withFraction(tokens, {

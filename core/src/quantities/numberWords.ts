@@ -58,7 +58,7 @@ export const SOUNDALIKES = new Map([
 /** Words that can stand for a number without being one. */
 export const IMPLIED_NUMBERS = new Map(
   numbered(
-    'single|once both|double|doubled|dual|twin|twice|either triple|treble|trio quad',
+    'single|once|ones both|double|doubled|dual|twin|twice|either triple|treble|trio quad',
     1,
   ),
 );

@@ -117,7 +117,14 @@ function certaintyOf(
   if ((before === 'likely' && bare) || after === 'likely') return 'likely';
   if (/^(each|ea|apiece)$/.test(textAt(tokens, figure.next)) || rate)
     return (large || cents) && !pounds ? 'likely' : 'possible';
-  if (before && (bare || large)) return 'possible';
+  // "Ten lights at 85".
+  const apiece =
+    textAt(tokens, figure.first - 1) === 'at' &&
+    isPlural(textAt(tokens, figure.first - 2)) &&
+    large &&
+    bare &&
+    !pounds;
+  if (apiece || (before && (bare || large))) return 'possible';
   if (
     !large ||
     pounds ||
@@ -152,14 +159,16 @@ function standsAlone(tokens: Tokens, { first, next, parts }: Figure): boolean {
   if (lead < 0 || NEVER_BEFORE_A_PRICE.has(textAt(tokens, lead))) return false;
   if (
     MEASURED.has(textAt(tokens, lead)) ||
-    MEASURED.has(textAt(tokens, lead - 1))
+    (tokens[lead]?.kind === 'word' && MEASURED.has(textAt(tokens, lead - 1)))
   )
     return false;
   if (textAt(tokens, lead) === 'is' && (parts[0]?.value ?? 0) % 5 !== 0)
     return false;
-  const saidInHalves = readHalves(tokens, first) !== null;
+  const saidLikeMoney =
+    readHalves(tokens, first) !== null ||
+    (textAt(tokens, next - 1) === 'hundred' && tokens[lead]?.kind === 'mark');
   return !(
-    (isContentWord(tokens, next) && !saidInHalves) ||
+    (isContentWord(tokens, next) && !saidLikeMoney) ||
     IS_A_SUBJECT.has(textAt(tokens, next)) ||
     readNumber(tokens, next)
   );

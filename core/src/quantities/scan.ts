@@ -78,6 +78,6 @@ function readOneUnit(
   const per = follows && part.value === 1 && /^an?$/.test(textAt(tokens, at));
   return {
     ...chain(tokens, part),
-    tentative: per || /^(ago|late|away)$/.test(textAt(tokens, part.next)),
+    tentative: per || /^(ago|late|away|rate)$/.test(textAt(tokens, part.next)),
   };
 }

@@ -116,3 +116,10 @@ export function spanOf(
     end: tokens[run.next - 1]?.end ?? 0,
   };
 }
+
+export function covering(runs: Run[]): Run {
+  return {
+    first: Math.min(...runs.map(run => run.first)),
+    next: Math.max(...runs.map(run => run.next)),
+  };
+}

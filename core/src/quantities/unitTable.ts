@@ -105,5 +105,5 @@ export const UNIT_SPELLINGS = {
     pallet: 'pallet|pallets|skid|skids',
     load: 'loads|truckload|truckloads',
   },
-  layer: { coat: 'coat|coats|cts' },
+  layer: { coat: 'coat|coats|cts', course: 'course|courses|row|rows' },
 };

@@ -14,7 +14,7 @@ const GRAMMAR_WORDS = wordSet(`
   through thru across along between behind above below beside near past before after per via
   where like um uh er ok okay yeah oh actually sorry wait said says told tops max total x
   approximately approx roughly apiece ea instead rather today tomorrow tonight yesterday
-  applies takes includes covers means looks seems sounds comes makes gives`);
+  never always applies takes includes covers means looks seems sounds comes makes gives`);
 
 export const PLACES = wordSet(`
   kitchen bath bathroom bedroom bed master hall hallway garage basement attic loft den office

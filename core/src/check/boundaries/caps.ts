@@ -6,7 +6,7 @@ import {
   type Phrases,
 } from '../../quantities/phrases';
 import { textAt, type Run, type Tokens } from '../../quantities/tokens';
-import { readUnitName } from '../../quantities/units';
+import { dimensionOf, readUnitName } from '../../quantities/units';
 import { wordSet } from '../../quantities/wordSet';
 
 type Direction = 'most' | 'least';
@@ -30,7 +30,7 @@ const FIRM_BEFORE = phraseTable<Direction>({
 });
 const LOOSE_BEFORE = phraseTable<Direction>({
   most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, stop|stops|stopping|ends *? at|after, keep *? to`,
-  least: `over|above|after|beyond|past|exceeds|exceeding|from|>, more|longer|greater than, in excess of,
+  least: `over|above|after|beyond|past|exceeds|exceeding|>, more|longer|greater than, in excess of,
     ${NOT} *? *? *? until|till|til|within`,
 });
 const AFTER = phraseTable<Direction>({
@@ -61,7 +61,10 @@ export function capOn(tokens: Tokens, figure: Figure): Cap | null {
     };
   }
   const loose = capBefore(tokens, figure, LOOSE_BEFORE);
-  if (loose) return { ...loose, firm: false };
+  const ofTime =
+    loose && /^(by|until|till|til)$/.test(textAt(tokens, loose.first));
+  if (loose && !(ofTime && dimensionOf(figure.parts[0]?.unit ?? null)))
+    return { ...loose, firm: false };
   const only = [figure.next, figure.next + 1, figure.next + 2].find(
     at => textAt(tokens, at) === 'only',
   );
@@ -104,7 +107,7 @@ export function capAfter(
 function endsAnotherQuantity(tokens: Tokens, cap: Run): boolean {
   const before = cap.first - 1;
   return (
-    cap.next === cap.first + 1 &&
+    (cap.next === cap.first + 1 || textAt(tokens, cap.next - 1) === 'most') &&
     AFTER.at(tokens, cap.first) !== null &&
     (readUnitName(tokens, before) ?? readNumber(tokens, before)) !== null
   );

@@ -14,19 +14,19 @@ const SUPPLIES = `supplies|supplying|provides|providing|handles|handling|does|do
  */
 export const LIMIT_CUES = phraseTable({
   only: `only|solely|exclusively, limited|confined|restricted|limit|confine|restrict *? *? to,
-    just do|doing? the|that|this|those|these, nothing else|more|but, no other`,
+    just do|doing? the|that|this|those|these|walls|labor|labour|upstairs|downstairs|front|back, nothing else|more|but, no other`,
   exclude: `exclude|excludes|excluded|excluding|excl|exclusion|exclusions|except|exception|untouched|nic,
     ${NOT} be? include|included|including|incl|inc|touch|touching|touched|doing, not covered, i|we dont|wont do, ${NOT} on us|me, dont|not order|start|begin|proceed *? *? until|till|before,
     ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, not ours|mine|us|me,
     not my|our job|scope|work, by others|another, someone|somebody else|elses, out|outside of? the|this|our? scope,
     separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co,
     is|are|be|thats separate, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
-    stay|stays|staying out|off|away, stay|stays|staying|remain|remains put|as|where, other than, everything|everywhere|all but, dont|never paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother,
+    stay|stays|staying out|off|away, stay|stays|staying|remain|remains put|as|where, other than, everything|everywhere but, dont|never paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother,
  do not paint|cut|remove|move|disturb|replace|open|spray|dig, apart from, skip|skipping`,
   stop: `stop|stops|stopping|ends|ending|terminate|terminating *? at|before|where, stop|stops|stopping short,
-    as far as, no|not any? further|farther, not|nothing|dont|wont go|going|extend|continue? past|beyond`,
+    as far as, no|not any? further|farther|higher|deeper, not|nothing|dont|wont go|going|extend|continue? past|beyond`,
   handOff: `by the|their|your|his|her|a|an? ${CUSTOMER}|${TRADES}|you,
- himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, his|her|their problem|job|responsibility|lookout,
+ himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, he|she supplies|provides|handles|paints|patches|digs|hauls, is|are|thats the? * job|responsibility, his|her|their problem|job|responsibility|lookout,
     ${CUSTOMER}|${TRADES} is? ${SUPPLIES}, ${CUSTOMER}|${TRADES} to|will, doing|do|does|handle his|her|their own`,
   narrow: 'just|alone|strictly, up|down to the, thats it|all',
   negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, w / o, leave|leaves|leaving|stay|stays|staying,
@@ -66,7 +66,7 @@ export const STATES = wordSet(`
 export const FOLLOWS_ITS_SUBJECT = wordSet(`
   included excluded covered touched untouched others else elses separate separately ticket job quote
   scope stay stays staying put as remain remains ours mine him her them alone this unchanged nic
-  himself herself themselves problem responsibility conversation order co us me also well`);
+  himself herself themselves higher deeper problem responsibility conversation order co us me also well`);
 
 /** What follows a leading "only" when it limits the work: "they only want the stair side". */
 export const ONLY_LIMITS = wordSet(`

@@ -1,17 +1,13 @@
 import { lineTotal, ticketTotals, type Priced } from '../../money/totals';
 import { readHalves } from '../../quantities/numbers';
 import type { Ticket } from '../../tickets/schema';
-import { capOn } from '../boundaries/caps';
 import { readPassage, spokenFigures } from '../passage';
 import type { MoneyHint } from '../types';
 import { decimal } from './decimal';
-import { laborIn } from './labor';
 import { namedPrices } from './namedPrices';
+import { scopeHours } from './scopeHours';
 
 type Worded = Priced & Pick<Ticket, 'roughNote' | 'scope'>;
-
-// Twenty minutes goes on a line as 0.33 hours.
-const ROUNDING = 0.006;
 
 /** Where the lines disagree with the price in the note or the hours in the scope. */
 export function checkMoney(ticket: Worded): MoneyHint[] {
@@ -52,26 +48,17 @@ function amountsOn(ticket: Priced): number[] {
 }
 
 function hoursHints(ticket: Worded): MoneyHint[] {
-  const scope = readPassage(ticket.scope);
-  const stated = laborIn(scope.tokens, spokenFigures(scope));
-  if (ticket.noCharge || stated.length === 0) return [];
-  let [least, most, named] = [0, 0, 0];
-  for (const labor of stated) {
-    const cap = capOn(scope.tokens, labor.figure)?.tag;
-    least += cap === 'most' ? 0 : labor.people * labor.least - ROUNDING;
-    most += cap === 'least' ? Infinity : labor.people * labor.most + ROUNDING;
-    named += labor.people * labor.most;
-  }
+  const stated = ticket.noCharge ? null : scopeHours(ticket.scope);
   const onLines = ticket.laborLines.reduce(
     (sum, line) => sum + Number(line.hours),
     0,
   );
-  return onLines >= least && onLines <= most
+  return !stated || (onLines >= stated.least && onLines <= stated.most)
     ? []
     : [
         {
           kind: 'hours',
-          scopeHours: decimal(named),
+          scopeHours: decimal(stated.named),
           lineHours: decimal(onLines),
         },
       ];

@@ -1,7 +1,11 @@
 import type { Figure } from '../../quantities/figure';
 import { findPhrases, phraseList } from '../../quantities/phrases';
 import { textAt, type Run, type Tokens } from '../../quantities/tokens';
-import { endsClause, endsSentence } from '../../quantities/wordClasses';
+import {
+  endsClause,
+  endsSentence,
+  isContentWord,
+} from '../../quantities/wordClasses';
 import { wordSet } from '../../quantities/wordSet';
 
 /** Time that someone works, as a text states it. */
@@ -22,18 +26,20 @@ const WORKERS = wordSet(`
   hands fellas helper helpers laborer laborers labourer labourers installers electrician electricians
   plumber plumbers painter painters carpenter carpenters roofers fitters masons tilers joiners
   sparkies chippies apprentices journeymen mechanics engineers crew`);
-const TWO_PEOPLE = phraseList(`
-  me|myself and|&|+|plus my|the|a|an|one? helper|apprentice|mate|lad|partner|labourer|laborer|son|brother,
-  both of us`);
+const SPOKEN_TO = wordSet(
+  'told called asked texted showed rang to for with at',
+);
+const WITH_THE_SPEAKER = phraseList(`
+  me|myself and|&|+|plus, both of us`);
 const NOT_WORK = wordSet(`
   dry dries drying cure cures curing soak soaks sit sits wait notice ago old every within
-  off outage shutoff shutdown closed open stay stays rated rating fire battery backup timer warranty
+  outage shutoff shutdown closed open stay stays rated rating fire battery backup timer warranty
   between recoat acclimate settle later late early ahead advance leaking running ran runs away`);
 const WORK = wordSet(
   'labor labour work took take takes spent time extra more additional add adds another',
 );
 const WAITING_BEFORE = phraseList(
-  'leave it|them? for, leave it|them, leave, after, without water|power|heat for',
+  'leave it|them? for, leave it|them, leave, after, off|down|out for about|approximately|around, off|down|out for, without water|power|heat for',
 );
 const WAITING_AFTER = phraseList(
   'to dry|cure|set|harden, dry|drying|cure|curing|set time, before|apart',
@@ -47,15 +53,23 @@ const CREW_REACH = 12;
 export function laborIn(tokens: Tokens, figures: Figure[]): Labor[] {
   const firm = figures.filter(figure => !figure.tentative && !figure.retracted);
   const crews = new Map<number, Crew>();
-  for (const crew of [
-    ...firm.flatMap(figure => crewOf(tokens, figure) ?? []),
-    ...findPhrases(TWO_PEOPLE, tokens).map(({ first, next }) => ({
-      first,
-      next,
-      people: 2,
-    })),
-  ]) {
+  for (const crew of firm.flatMap(figure => crewOf(tokens, figure) ?? [])) {
     crews.set(crew.first, crew);
+  }
+  for (const { first, next } of findPhrases(WITH_THE_SPEAKER, tokens)) {
+    // "Me and Luis" are two, and "me and two guys" three.
+    const others = crews.get(next);
+    const companion =
+      others ||
+      isContentWord(tokens, next) ||
+      /^(my|the|a|an)$/.test(textAt(tokens, next));
+    if (
+      textAt(tokens, first) !== 'both' &&
+      (!companion || SPOKEN_TO.has(textAt(tokens, first - 1)))
+    )
+      continue;
+    crews.delete(next);
+    crews.set(first, { first, next, people: 1 + (others?.people ?? 1) });
   }
   return firm.flatMap(figure => {
     const unit = figure.parts.at(-1)?.unit;

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits';
 import type { Figure } from '../../quantities/figure';
 import { priceSense } from '../../quantities/prices';
-import { thingRun } from '../../quantities/things';
+import { thingOf, thingRun } from '../../quantities/things';
 import { spanOf, textAt, type Run, type Tokens } from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
 import { isPlace, isPlural } from '../../quantities/wordClasses';
@@ -18,6 +18,10 @@ const POSITIONS = wordSet(`
   things ways people kids tenants ones options closer further`);
 const PLACED_BY = wordSet(
   'a an the at up down over by within every is was than from',
+);
+const SIZING_UNITS = wordSet('foot footer gallon yard metre meter litre liter');
+const SOLD_WHOLE = wordSet(
+  'heater tank cylinder dumpster skip gate ladder door vanity ceiling ceilings tub',
 );
 const NOT_NAMES = wordSet('more extra additional new');
 const NAME_ENDS =
@@ -85,6 +89,14 @@ function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
   const dimension = dimensionOf(unit) ?? '';
   if (!SOLD_BY.has(dimension) || SIZES_ONLY.has(unit)) return false;
   if (dimension === 'pack' || textAt(tokens, figure.next) === 'of') return true;
+  // "50 gallon heater" says which heater, where "50 ft romex" says how much.
+  const spelling = textAt(tokens, figure.next - 1);
+  if (
+    value > 1 &&
+    (SIZING_UNITS.has(spelling) ||
+      thingOf(tokens, figure).some(word => SOLD_WHOLE.has(word)))
+  )
+    return false;
   return (
     !PLACED_BY.has(textAt(tokens, figure.first - 1)) && dimension !== 'weight'
   );
@@ -117,6 +129,9 @@ function nameAfter(
   const label = starts.get(next);
   return {
     first,
-    next: label?.kind === 'label' && next > first ? label.next : next,
+    next:
+      label?.kind === 'label' && next > first
+        ? thingRun(tokens, label).next
+        : next,
   };
 }

@@ -1,7 +1,7 @@
 import { nearby } from '../lists';
 import { isPlaceTerm } from '../terms';
 import { sameUnit, unitsAgree } from './agreement';
-import { affinity } from './context';
+import { affinity, type Role } from './context';
 import type { Mention } from './mentions';
 import { keyOf, type Pair } from './pairing';
 
@@ -35,72 +35,73 @@ function traded(one: Pair, other: Pair): boolean {
     return false;
   const unitsCross =
     sameUnit(one.said, other.wrote) && sameUnit(other.said, one.wrote);
-  if (
-    unitsCross &&
-    !sameUnit(one.said, other.said) &&
-    (one.said.counts ||
-      other.said.counts ||
-      one.said.figure.next === other.said.figure.first)
-  )
-    return true;
   if (!unitsAgree(one.said, one.wrote) || !unitsAgree(other.said, other.wrote))
     return unitsCross;
-  // A count and a measure that both kept their units stayed put.
-  if (
-    [one, other].every(pair => sameUnit(pair.said, pair.wrote)) &&
-    !sameUnit(one.said, other.said) &&
-    one.said.figure.kind !== 'time' &&
-    other.said.figure.kind !== 'time'
-  )
-    return false;
-  if (
-    (one.wrote.figure.kind === 'time') !==
-    (other.wrote.figure.kind === 'time')
-  )
-    return false;
-  if (
-    [one, other].some(pair => pair.said.counts) &&
-    [one, other].some(pair => !Number.isInteger(pair.said.part.value))
-  )
-    return false;
-  const keptRole = (role: string): boolean =>
-    [one, other].some(
-      pair => pair.said.context.has(role) && pair.wrote.context.has(role),
-    );
-  const lostRole = [one, other].some(
-    ({ said, wrote }) =>
-      (said.context.has('<old>') && wrote.context.has('<new>')) ||
-      (said.context.has('<new>') && wrote.context.has('<old>')),
+  // "Three 2-inch boots" became "two 3-inch boots".
+  const countAndSize =
+    one.said.counts ||
+    other.said.counts ||
+    one.said.figure.next === other.said.figure.first;
+  if (unitsCross && countAndSize && !sameUnit(one.said, other.said))
+    return true;
+  return (
+    couldTrade(one, other) &&
+    !keptTheirRoles(one, other) &&
+    wordsCross(one, other)
   );
-  if (
-    keptRole('<old>') &&
-    !lostRole &&
-    one.wrote.passage !== other.wrote.passage
-  )
-    return false;
-  const crossed =
-    affinity(one.said.context, other.wrote.context) +
-    affinity(other.said.context, one.wrote.context);
-  const straight =
-    affinity(one.said.context, one.wrote.context) +
-    affinity(other.said.context, other.wrote.context);
+}
+
+function couldTrade(one: Pair, other: Pair): boolean {
+  const both = [one, other];
+  const times = both.filter(pair => pair.wrote.figure.kind === 'time').length;
+  if (times > 0) return times === 2;
+  const keptUnlikeUnits =
+    both.every(pair => sameUnit(pair.said, pair.wrote)) &&
+    !sameUnit(one.said, other.said);
+  const fractionalCount =
+    both.some(pair => pair.said.counts) &&
+    both.some(pair => !Number.isInteger(pair.said.part.value));
+  return !keptUnlikeUnits && !fractionalCount;
+}
+
+/** The old size told in the reason, and the new one in the scope. */
+function keptTheirRoles(one: Pair, other: Pair): boolean {
+  const went = (from: Role, to: Role): boolean =>
+    [one, other].some(
+      ({ said, wrote }) => said.context.has(from) && wrote.context.has(to),
+    );
+  return (
+    one.wrote.passage !== other.wrote.passage &&
+    went('<old>', '<old>') &&
+    !went('<old>', '<new>') &&
+    !went('<new>', '<old>')
+  );
+}
+
+function wordsCross(one: Pair, other: Pair): boolean {
+  const { kind } = one.wrote.figure;
+  const oneUnit =
+    sameUnit(one.wrote, other.wrote) ||
+    (one.said.part.unit !== null && sameUnit(one.said, other.said));
   const alike =
-    one.wrote.figure.kind === other.wrote.figure.kind &&
-    (one.wrote.figure.kind === 'time' ||
-      sameUnit(one.wrote, other.wrote) ||
-      (one.said.part.unit !== null && sameUnit(one.said, other.said)));
+    kind === other.wrote.figure.kind && (kind === 'time' || oneUnit);
   if (alike && tookPlaceOf(one, other) && tookPlaceOf(other, one)) return true;
-  return crossed - straight > (alike ? MARGIN.alike : MARGIN.unlike);
+  const fit = (said: Pair, wrote: Pair): number =>
+    affinity(said.said.context, wrote.wrote.context);
+  return (
+    fit(one, other) + fit(other, one) - fit(one, one) - fit(other, other) >
+    (alike ? MARGIN.alike : MARGIN.unlike)
+  );
 }
 
 /** Whether a place that clearly had one quantity in the note clearly has the other in the draft. */
 function tookPlaceOf(one: Pair, other: Pair): boolean {
-  const lead = (term: string, near: Mention, far: Mention): number =>
-    (near.context.get(term) ?? 0) - (far.context.get(term) ?? 0);
+  const leads = (term: string, near: Mention, far: Mention): boolean =>
+    (near.context.get(term) ?? 0) - (far.context.get(term) ?? 0) > CLEAR_LEAD;
   return [...one.said.context.keys()].some(
     term =>
       isPlaceTerm(term) &&
-      lead(term, one.said, other.said) > CLEAR_LEAD &&
-      lead(term, other.wrote, one.wrote) > CLEAR_LEAD,
+      leads(term, one.said, other.said) &&
+      leads(term, other.wrote, one.wrote),
   );
 }

@@ -1,0 +1,88 @@
+import { nearby } from '../lists';
+import type { DraftPassage } from '../passage';
+import { isPlaceTerm, overlap } from '../terms';
+import type { Limit } from './limits';
+
+export type DraftLimit = Limit<DraftPassage>;
+
+/** One thing that the note limits, and the draft's limits that could stand for it. */
+export interface Claim {
+  limit: Limit;
+  subject: string[];
+  /** The draft's limit that names the same thing. */
+  carrier: DraftLimit | undefined;
+  /** A limit that nothing else in the note explains, and so may be this one in other words. */
+  rewording: DraftLimit | undefined;
+}
+
+export function claimsOf(said: Limit[], wrote: DraftLimit[]): Claim[] {
+  const uses = new Map<DraftLimit, number>();
+  const claims = said.flatMap((limit, index) =>
+    (limit.subjects.length > 0 ? limit.subjects : [[]]).map(subject => {
+      const carriers = nearby(wrote, index / said.length).filter(other =>
+        carries(other, limit, subject),
+      );
+      for (const carrier of carriers) {
+        if (limit.certainty !== 'possible' || names(carrier, subject))
+          uses.set(carrier, (uses.get(carrier) ?? 0) + 1);
+      }
+      const [carrier] = carriers.sort(
+        (a, b) => closeness(b, subject) - closeness(a, subject),
+      );
+      return { limit, subject, carrier };
+    }),
+  );
+  const spare = nearby(
+    wrote.filter(
+      limit => (uses.get(limit) ?? 0) < Math.max(1, limit.subjects.length),
+    ),
+    0,
+  );
+  return claims.map(claim => ({
+    ...claim,
+    rewording: spare.find(other => mayReword(other, claim.limit)),
+  }));
+}
+
+function names(limit: Limit, subject: string[]): number {
+  return overlap(subject, limit.subjects.flat());
+}
+
+function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
+  if (subject.length === 0) return wrote.certainty === 'plain';
+  const related =
+    (said.kind === 'only') === (wrote.kind === 'only') ||
+    said.kind === 'stop' ||
+    wrote.kind === 'stop';
+  return related && overlap(subject, wrote.sentence) > 0;
+}
+
+function closeness(wrote: DraftLimit, subject: string[]): number {
+  return (
+    names(wrote, subject) +
+    Number(wrote.certainty === 'plain') +
+    Number(wrote.passage.field === 'scope')
+  );
+}
+
+function mayReword(wrote: DraftLimit, said: Limit): boolean {
+  if (said.kind === 'only') {
+    const meant = said.subjects.flat();
+    const elsewhere = wrote.subjects
+      .flat()
+      .some(term => isPlaceTerm(term) && !meant.includes(term));
+    // "Front only" is kept by "all except the back", but not by "all except the front" or "back only".
+    if (wrote.cue === 'except' && overlap(meant, wrote.sentence) > 0)
+      return elsewhere;
+    if (wrote.kind === 'only' && elsewhere && meant.every(isPlaceTerm))
+      return false;
+  }
+  if (wrote.kind === 'handOff' && wrote.certainty !== 'plain')
+    return said.kind === 'handOff';
+  return (
+    wrote.certainty === 'plain' ||
+    wrote.passage.field === 'scope' ||
+    said.certainty !== 'plain' ||
+    said.cue === 'not'
+  );
+}
