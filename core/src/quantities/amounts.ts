@@ -65,7 +65,8 @@ function build(tokens: Tokens, first: number, number: Cardinal): Figure {
 /** "Unit 12", "#10", "No. 3", "R-13", "FD30". */
 function isLabelled(tokens: Tokens, first: number): boolean {
   const before = tokens[first - 1];
-  if (!before) return false;
+  if (!before || (before.text === 'flat' && textAt(tokens, first - 2) === 'a'))
+    return false;
   const attached =
     before.kind === 'word' &&
     before.text !== 'x' &&
@@ -183,7 +184,19 @@ function asGrouped(tokens: Tokens, figure: Figure): Figure | null {
 
 /** "A '98", "the seventies", "built in sixty two". */
 function asYear(tokens: Tokens, figure: Figure): Figure | null {
-  const [part, second] = figure.parts;
+  const [part, second, year] = figure.parts;
+  if (
+    part &&
+    second &&
+    year &&
+    textAt(tokens, year.first - 1) === '/' &&
+    year.value < 100
+  ) {
+    return {
+      ...figure,
+      parts: [part, second, { ...year, value: year.value + 2000 }],
+    };
+  }
   if (
     !part ||
     second ||

@@ -15,55 +15,68 @@ const FILLER =
   /^(um|uh|oh|its|it|is|was|thats|theres|a|an|the|more|like|about|say|just|only|at|on|make|that|ok|okay)$/;
 const FARTHEST_BEFORE = 6;
 const FARTHEST_AFTER = 9;
+const FARTHEST_SLIP = 24;
+const FIGURES_BACK = 4;
 
 /** Marks what the speaker took back: the three of "three, no wait, four". */
 export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
   const firm = figures.filter(figure => !figure.tentative);
-  const retracted = new Set<Figure>();
-  const inherited = new Map<Figure, Figure>();
-  firm.forEach((right, index) => {
-    const previous = firm[index - 1];
-    const cue = previous && cueBetween(tokens, previous, right);
-    if (!cue) return;
-    const candidates = firm.slice(Math.max(0, index - 3), index).reverse();
-    const alike = candidates.find(
-      left => right.first - left.next < 16 && resembles(tokens, left, right),
+  const slips = new Map<Figure, Figure>();
+  firm.forEach((figure, index) => {
+    const slip = slipBefore(
+      tokens,
+      figure,
+      firm.slice(Math.max(0, index - FIGURES_BACK), index).reverse(),
     );
-    const unfinished =
-      !unitOf(previous) &&
-      previous.kind === right.kind &&
-      cue !== 'loose' &&
-      onlyFiller(tokens, previous.next, previous.next + 1) &&
-      Number.isInteger(previous.parts[0]?.value);
-    const wrong =
-      cue === 'loose'
-        ? alike === previous
-          ? alike
-          : null
-        : unfinished
-          ? previous
-          : (alike ?? previous);
-    if (
-      !wrong ||
-      sameValues(wrong, right) ||
-      (cue !== 'sure' && !comparable(wrong, right))
-    )
-      return;
-    retracted.add(wrong);
-    inherited.set(right, wrong);
+    if (slip) slips.set(figure, slip);
   });
+  const retracted = new Set(slips.values());
   return figures.map(figure => {
     if (retracted.has(figure)) return { ...figure, retracted: true };
-    const wrong = inherited.get(figure);
-    if (!wrong) return figure;
+    const slip = slips.get(figure);
+    if (!slip) return figure;
     // "Twenty feet, no, thirty" is still in feet.
-    const unit = thingOf(tokens, figure).some(isPlural) ? null : unitOf(wrong);
+    const unit = thingOf(tokens, figure).some(isPlural) ? null : unitOf(slip);
     return {
       ...figure,
-      corrects: wrong,
+      corrects: slip,
       parts: figure.parts.map(part => ({ ...part, unit: part.unit ?? unit })),
     };
   });
+}
+
+/** Which of the earlier figures, nearest first, this one corrects. */
+function slipBefore(
+  tokens: Tokens,
+  right: Figure,
+  earlier: Figure[],
+): Figure | undefined {
+  const [previous] = earlier;
+  const cue = previous && cueBetween(tokens, previous, right);
+  if (!cue) return undefined;
+  const alike = earlier.find(
+    left =>
+      right.first - left.next < FARTHEST_SLIP && resembles(tokens, left, right),
+  );
+  const brokenOff =
+    !unitOf(previous) &&
+    previous.kind === right.kind &&
+    onlyFiller(tokens, previous.next, previous.next + 1) &&
+    Number.isInteger(previous.parts[0]?.value);
+  let slip = alike;
+  if (cue !== 'loose') slip = brokenOff ? previous : (alike ?? previous);
+  else if (alike && alike !== previous && !sameThing(tokens, alike, right))
+    return undefined;
+  return slip &&
+    !sameValues(slip, right) &&
+    (cue === 'sure' || comparable(slip, right))
+    ? slip
+    : undefined;
+}
+
+function sameThing(tokens: Tokens, left: Figure, right: Figure): boolean {
+  const thing = thingOf(tokens, right);
+  return thingOf(tokens, left).some(word => thing.includes(word));
 }
 
 /** A `loose` cue has other words around it, so it corrects only a like quantity. */
@@ -129,9 +142,9 @@ function resembles(tokens: Tokens, left: Figure, right: Figure): boolean {
   const thing = thingOf(tokens, right);
   return (
     thing.length === 0 ||
-    left.kind !== 'amount' ||
-    thingOf(tokens, left).some(word => thing.includes(word)) ||
-    thingOf(tokens, left).length === 0
+    (left.kind === right.kind && left.kind !== 'amount') ||
+    sameThing(tokens, left, right) ||
+    (!unitOf(left) && thingOf(tokens, left).length === 0)
   );
 }
 

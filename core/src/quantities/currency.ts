@@ -14,7 +14,7 @@ const AFTER = phraseTable({
   '1': `${SIGNS}|${CODES}|dollar|dollars|buck|bucks|quid|euro|euros|rand|rupees|pesos,
         us|canadian|australian dollar|dollars, pounds sterling`,
   '1000': 'grand',
-  '0.01': 'cent|cents|¢|pence|penny',
+  '0.01': 'cent|cents|¢|pence',
 });
 const BANKNOTES = new Map([
   ['fiver', 5],

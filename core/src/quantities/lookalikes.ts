@@ -16,11 +16,11 @@ const IDIOMS = phraseList(`
   24 / 7, fifty fifty, two cents worth, my two cents, two birds, one stone, six of one,
   a million times|things|pieces, like a million, what a day|week, a day|week from hell, not an inch, half the guys|crew|morning|night,
  half the time, time and a|one half, half down|upfront|now|deposit, half up front, half a mind, other|better half,
-  the|nice|young|old|older|elderly|lovely couple, a couple of? things, couple of? things, two things,
+  the|nice|young|old|older|elderly|lovely couple, a couple of? things, couple of? things, two things, couple|pair it|them|in|on|onto|to|the|up|with,
   a hundred percent sure|certain|behind|agree|right|happy, a hundred percent on board, nine times out of ten,
  second|third|fourth|fifth|tenth|hundredth time, not a hundred percent, two and two together, think twice,
  with a ten foot pole, fifth wheel, whole nine yards, two left feet, in two minds, ones|tens of,
- 100 % sure|certain,  call it a day, two secs|ticks, b 4`);
+ 100 % sure|certain,  call it a day, two secs|ticks, b 4, h 2 o`);
 const POINTS_AT_ONE = wordSet(
   'the that this which each every any another a an other new old same either no',
 );
@@ -97,6 +97,12 @@ export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
   if (
     textAt(tokens, next) === 'times' &&
     /^(like|me|him|her|them|mind)$/.test(textAt(tokens, first - 1))
+  )
+    return true;
+  if (
+    figure.kind === 'ordinal' &&
+    /^(we|i|trip|visit)$/.test(textAt(tokens, next)) &&
+    (figure.parts[0]?.value ?? 0) <= 2
   )
     return true;
   if (next > first + 1) return false;

@@ -101,7 +101,10 @@ function withRemainder(tokens: Tokens, whole: Part): Part {
     at === part.next &&
     /^(foot|'|h|hour)$/.test(textAt(tokens, at - 1)) &&
     !/^(\/|x|by)$/.test(textAt(tokens, next));
-  const belongs = unit ? unit.unit === smaller.unit : understood;
+  const belongs = unit
+    ? unit.unit === smaller.unit ||
+      (unit.unit === 'm' && textAt(tokens, at - 1) === 'h')
+    : understood;
   return belongs && !namesProduct
     ? {
         ...part,

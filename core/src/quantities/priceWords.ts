@@ -13,7 +13,7 @@ export const BEFORE_A_PRICE = phraseTable({
     pay|pays|paid|paying|payment|owe|owes|budget|allowance|subtotal|sum|amount|markup|deductible,
     hourly|labor|labour|day|daily|flat|overtime|standard|agreed|emergency|my|our|usual|weekend rate`,
   likely: `told|tell|quoted|quote|quoting|ballpark|ballparked|agreed|offered|shook|settled,
-    run|runs her|him|them|you, do|did it|that|them|both|this|those for, the lot for,
+    run|runs her|him|them|you, do|did it|that|them|both|this|those for, the lot for, a flat, an even,
     good|fine|ok|okay|happy|cool with|w, gave her|him|them, hour|hours|hr|hrs|h at|@`,
   possible: `said|say|says|bid|estimate|estimated|total|totals|totaling|totalling|figure|figured|thinking|reckon|rate,
     extra|another|additional|labor|labour|parts|part|materials|rental|rentals|hire|permit|callout|adder,
@@ -31,7 +31,7 @@ export const AFTER_A_PRICE = phraseTable({
   likely:
     'rate|even|flat|installed|fitted|delivered|labor|labour, all in|up, a pop, supplied and fitted, supply and fit|install',
   possible:
-    'each|apiece|ea|total|extra|more|parts|materials|ish, a piece, or so, on top, for the|it|that|this|both|everything|all',
+    'each|apiece|ea|total|extra|more|parts|materials|ish|left, a piece, or so, on top, for the|it|that|this|both|everything|all',
 });
 
 /** Words that may stand between a cue and its price. */

@@ -43,12 +43,7 @@ export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
   if (unit && unit !== MONEY && unit !== '%' && !isPounds(tokens, figure))
     return null;
   const rate = readRate(tokens, figure.next);
-  const certainty =
-    unit === MONEY
-      ? 'plain'
-      : unit === '%'
-        ? percentCertainty(tokens, figure)
-        : certaintyOf(tokens, figure, rate);
+  const certainty = certaintyOf(tokens, figure, rate);
   // A correction is the same sort of thing as what it corrects.
   const inherited =
     figure.corrects && certainty !== 'plain' && certainty !== 'likely'
@@ -57,6 +52,19 @@ export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
   return inherited
     ? { certainty: inherited, next: rate?.next ?? figure.next }
     : null;
+}
+
+function certaintyOf(
+  tokens: Tokens,
+  figure: Figure,
+  rate: Rate | null,
+): Certainty | null {
+  const unit = figure.parts.at(-1)?.unit;
+  if (unit === MONEY) return 'plain';
+  if (unit === '%') return percentCertainty(tokens, figure);
+  return rate?.unit
+    ? rateCertainty(tokens, figure, rate.unit)
+    : sumCertainty(tokens, figure, rate !== null);
 }
 
 function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
@@ -72,70 +80,82 @@ function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
       : null;
 }
 
-function certaintyOf(
+/** "60 an hour" is plainly money, and "3 per box" may well be a count. */
+function rateCertainty(
   tokens: Tokens,
   figure: Figure,
-  rate: Rate | null,
-): Certainty | null {
-  const value = figure.parts.at(-1)?.value ?? 0;
-  const last = textAt(tokens, figure.next - 1);
-  const cents = /[.,]\d\d$/.test(last);
-  const pounds = isPounds(tokens, figure);
+  unit: string,
+): Certainty {
   const before = cueBefore(tokens, figure);
-  if (rate?.unit) {
-    const byTimeOrSize =
-      dimensionOf(rate.unit) === 'duration' ||
-      (!pounds && dimensionOf(rate.unit) !== 'pack');
-    return before === 'plain' ||
-      cents ||
-      (byTimeOrSize && value >= SMALLEST.unaidedRate)
-      ? 'plain'
-      : pounds
-        ? 'possible'
-        : 'likely';
-  }
+  const pounds = isPounds(tokens, figure);
+  const large = valueOf(figure) >= SMALLEST.unaidedRate;
+  const byTimeOrSize =
+    dimensionOf(unit) === 'duration' ||
+    (!pounds && !['pack', 'layer'].includes(dimensionOf(unit) ?? ''));
+  if (before === 'plain' || hasCents(tokens, figure) || (byTimeOrSize && large))
+    return 'plain';
+  const saidLikeMoney =
+    before ||
+    /^(more|extra)$/.test(textAt(tokens, figure.next)) ||
+    (large && textAt(tokens, figure.next) !== 'per');
+  return saidLikeMoney && !pounds ? 'likely' : 'possible';
+}
 
+function sumCertainty(
+  tokens: Tokens,
+  figure: Figure,
+  byTheThing: boolean,
+): Certainty | null {
+  const value = valueOf(figure);
+  const before = cueBefore(tokens, figure);
   const after = AFTER_A_PRICE.at(tokens, figure.next)?.tag;
   if (after === 'plain' && value >= SMALLEST.spokenPrice) return 'plain';
   if (countsThings(tokens, figure)) return null;
+
+  const [lead, last] = [
+    textAt(tokens, figure.first - 1),
+    textAt(tokens, figure.next - 1),
+  ];
+  const [cents, pounds] = [hasCents(tokens, figure), isPounds(tokens, figure)];
+  const large = value >= SMALLEST.unaidedSum;
   const bare = after !== undefined || !isContentWord(tokens, figure.next);
   if (before === 'plain' && value >= SMALLEST.price)
-    return bare && !(pounds && value < SMALLEST.unaidedSum)
-      ? 'plain'
-      : 'possible';
+    return bare && (large || !pounds) ? 'plain' : 'possible';
+  // Up to 24.00 it may be a time.
   if (bare && last.endsWith('.00') && value > 24) return 'plain';
+
   // "Five and a quarter" is 525.
-  if (
+  const small =
     value < SMALLEST.spokenPrice &&
     !cents &&
-    !(value > 1 && last === 'quarter')
-  )
-    return null;
-  const large = value >= SMALLEST.unaidedSum;
-  const named = /^(a|an|the)$/.test(textAt(tokens, figure.first - 1));
-  if (named) return null;
+    !(value > 1 && last === 'quarter');
+  if (small || /^(a|an|the)$/.test(lead)) return null;
   if ((before === 'likely' && bare) || after === 'likely') return 'likely';
-  if (/^(each|ea|apiece)$/.test(textAt(tokens, figure.next)) || rate)
+  if (byTheThing || isApiece(tokens, figure))
     return (large || cents) && !pounds ? 'likely' : 'possible';
+  if (before && (bare || large)) return 'possible';
+  if (!large || pounds) return null;
   // "Ten lights at 85".
-  const apiece =
-    textAt(tokens, figure.first - 1) === 'at' &&
-    isPlural(textAt(tokens, figure.first - 2)) &&
-    large &&
-    bare &&
-    !pounds;
-  if (apiece || (before && (bare || large))) return 'possible';
-  if (
-    !large ||
-    pounds ||
-    NEVER_BEFORE_A_PRICE.has(textAt(tokens, figure.first - 1))
-  )
-    return null;
+  if (lead === 'at' && bare && isPlural(textAt(tokens, figure.first - 2)))
+    return 'possible';
+  if (NEVER_BEFORE_A_PRICE.has(lead)) return null;
   return after
     ? 'possible'
     : standsAlone(tokens, figure)
       ? 'unexplained'
       : null;
+}
+
+export function isApiece(tokens: Tokens, figure: Figure): boolean {
+  return /^(each|ea|apiece|per)$/.test(textAt(tokens, figure.next));
+}
+
+function valueOf(figure: Figure): number {
+  return figure.parts.at(-1)?.value ?? 0;
+}
+
+function hasCents(tokens: Tokens, figure: Figure): boolean {
+  return /[.,]\d\d$/.test(textAt(tokens, figure.next - 1));
 }
 
 function isPounds(tokens: Tokens, figure: Figure): boolean {

@@ -21,7 +21,7 @@ const DIMENSIONS = new Map(
 );
 
 const BEFORE_A_UNIT = wordSet(
-  'more extra additional further full whole solid total added addl xtra',
+  'more extra additional further full whole solid total added addl xtra ish odd plus + something',
 );
 const WORDS_UNLESS_ATTACHED = wordSet('a w c f t');
 const AFTER_INCHES = wordSet('x by of to from off above below apart on at');
@@ -52,7 +52,14 @@ export function readUnit(tokens: Tokens, at: number): UnitRead | null {
   if (!match) return null;
   if (token.gap === 'space') {
     if (NOT_A_UNIT.at(tokens, at) || token.text === "'") return null;
-    if (WORDS_UNLESS_ATTACHED.has(token.text) && !token.capital) return null;
+    if (
+      WORDS_UNLESS_ATTACHED.has(token.text) &&
+      (!token.capital ||
+        (tokens[at + 1]?.kind === 'digits' &&
+          tokens[at + 1]?.gap !== 'space') ||
+        textAt(tokens, at + 1) === '&')
+    )
+      return null;
     if (token.text === 'in' && !token.dotted && !meansInches(tokens, at + 1))
       return null;
   }

@@ -29,7 +29,7 @@ const FIRM_BEFORE = phraseTable<Direction>({
     ${NOT} *? *? *? under|below|before`,
 });
 const LOOSE_BEFORE = phraseTable<Direction>({
-  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, stop|stops|stopping|ends *? at|after, keep *? to`,
+  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, to a height|depth, stop|stops|stopping|ends *? at|after, keep *? to`,
   least: `over|above|after|beyond|past|exceeds|exceeding|>, more|longer|greater than, in excess of,
     ${NOT} *? *? *? until|till|til|within`,
 });
@@ -65,6 +65,10 @@ export function capOn(tokens: Tokens, figure: Figure): Cap | null {
     loose && /^(by|until|till|til)$/.test(textAt(tokens, loose.first));
   if (loose && !(ofTime && dimensionOf(figure.parts[0]?.unit ?? null)))
     return { ...loose, firm: false };
+  const plus = [figure.first + 1, figure.next].find(
+    at => textAt(tokens, at) === '+' && tokens[at]?.gap === 'none',
+  );
+  if (plus) return { tag: 'least', firm: false, first: plus, next: plus + 1 };
   const only = [figure.next, figure.next + 1, figure.next + 2].find(
     at => textAt(tokens, at) === 'only',
   );

@@ -31,6 +31,9 @@ const ONLY_PRESENT = wordSet(
 const LEFT_HOW = wordSet(
   'on running open off with for overnight wet dry cold hot up key keys note invoice',
 );
+const OF_THE_SPEAKER = wordSet(
+  'going getting looking kidding joking saying charging seeing finding feeling liking loving buying taking risking holding complaining eating',
+);
 const CLAUSE_REACH = 8;
 
 const wordBefore = ({ tokens, first }: Cue): string =>
@@ -72,6 +75,14 @@ export function onlyCertainty(cue: Cue): Certainty {
   if (opening(cue) === 'just') return 'likely';
   if (opening(cue) !== 'only' || endsClause(after)) return 'plain';
   if (ONLY_DESCRIBES.at(tokens, first)) return 'possible';
+  if (
+    !ONLY_LIMITS.has(after) &&
+    after !== 'doing' &&
+    /(s|ed|ing)$/.test(after) &&
+    numeric.has(cue.next + 1) &&
+    position(cue) < 0.4
+  )
+    return 'possible';
   const limits = ONLY_LIMITS.has(after) || after.endsWith('ing');
   const trailing =
     (isContentWord(tokens, first - 1) && !tokens[first - 1]?.contracted) ||
@@ -173,18 +184,34 @@ export function negationCertainty(cue: Cue): Certainty {
         : asAfterthought;
     case 'not':
       if (after === 'the') return diagnoses ? 'possible' : 'plain';
-      if (isContentWord(tokens, first - 1)) return 'possible';
+      if (
+        (weAre || before === 'im') &&
+        after.endsWith('ing') &&
+        !OF_THE_SPEAKER.has(after)
+      )
+        return 'plain';
+      if (
+        isContentWord(tokens, first - 1) &&
+        !(isWork && before.endsWith('ing') && !STATES.has(before))
+      )
+        return 'possible';
+      if (
+        /^(behind|under|inside|into|past|beyond|above|below|around)$/.test(
+          after,
+        )
+      )
+        return 'plain';
       if (
         isWork ||
         (after === 'a' && KINDS_OF_WORK.has(textAt(tokens, next + 1)))
       )
         return 'plain';
-      return /^(into|inside|outside|upstairs|downstairs)$/.test(after) ||
+      return /^(in|on|outside|upstairs|downstairs)$/.test(after) ||
         (isContentWord(tokens, next) && /[^st]s$/.test(after))
         ? asAfterthought
         : 'possible';
     case 'nothing':
-      return /^(in|inside|on|outside|upstairs|downstairs|above|below|under|behind)$/.test(
+      return /^(in|inside|on|outside|upstairs|downstairs|above|below|under|behind|gets|goes)$/.test(
         after,
       )
         ? 'plain'
@@ -199,7 +226,7 @@ export function negationCertainty(cue: Cue): Certainty {
       return before === 'but' && after === 'the' ? asAfterthought : 'possible';
     case 'stay':
     case 'stays':
-      return endsClause(after) ? 'plain' : 'possible';
+      return endsClause(after) ? 'likely' : 'possible';
     default:
       return 'possible';
   }

@@ -33,10 +33,10 @@ export const LIMIT_CUES = phraseTable({
     be|is|are left, left in|as|for|to, remain|remains|keep|keeps|keeping|kept|retain|retained|retaining|reuse|reused|reusing,
     unchanged|undisturbed|unpainted|unfinished|unaffected|intact|omit|omitted|omitting|avoid|avoiding|separate|declined,
     instead of, rather than, in place|lieu of, responsible|responsibility|lacks|lack|lacking|missing, outside *? *? hours`,
-  party: `${CUSTOMER}|${TRADES}|you|your`,
+  party: `${CUSTOMER}|${TRADES}|you|your|will`,
   none: `not|than only|just, only way|thing|problem|reason|option|because|just|one, no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats,
     no sense|use|shock|sweat|fun|offense|lie|argument|complaints|question|biggy|need|chance|telling|fuss|stress|big|rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|biggie|dramas|drama|bother|answer|choice|point|matter|signal|cost|extra|thanks,
-    not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one,
+    not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one, or not, we|i will, skip sheathing|trowel|troweled|hire|bin, a|the|yard|yd|another|second|extra|mini skip,
     just the way|same|usual, just this morning|afternoon|week`,
 });
 

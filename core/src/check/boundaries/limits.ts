@@ -53,6 +53,12 @@ export function limitsIn<In extends Passage>(passage: In): Limit<In>[] {
       (tag === 'negate' && tokens[first]?.dotted)
     )
       return [];
+    // "Declan will dig" names a party, and "walls will be patched" none.
+    if (
+      tag === 'party' &&
+      /^(be|also|take|add|include|need|require|not)$/.test(textAt(tokens, next))
+    )
+      return [];
     const cue = { tokens, numeric, first, next };
     const subjects = subjectsOf(tokens, cue, numeric);
     return {

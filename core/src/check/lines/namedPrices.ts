@@ -1,7 +1,6 @@
 import type { Figure } from '../../quantities/figure';
-import { priceSense } from '../../quantities/prices';
-import { spanOf, textAt, type Tokens } from '../../quantities/tokens';
-import { wordSet } from '../../quantities/wordSet';
+import { isApiece, priceSense } from '../../quantities/prices';
+import { spanOf, type Tokens } from '../../quantities/tokens';
 import type { Span } from '../types';
 
 export interface NamedPrice {
@@ -10,8 +9,6 @@ export interface NamedPrice {
   /** For the whole job, not by the hour or the piece. */
   flat: boolean;
 }
-
-const EACH = wordSet('each apiece ea per');
 
 /** The sums of money that a note names. A percentage is none. */
 export function namedPrices(tokens: Tokens, figures: Figure[]): NamedPrice[] {
@@ -24,7 +21,7 @@ export function namedPrices(tokens: Tokens, figures: Figure[]): NamedPrice[] {
     return {
       span: spanOf(tokens, { first: figure.first, next: price.next }),
       figure,
-      flat: price.next === figure.next && !EACH.has(textAt(tokens, price.next)),
+      flat: price.next === figure.next && !isApiece(tokens, figure),
     };
   });
 }

@@ -9,7 +9,7 @@ import { valueKey } from './readings';
 
 // What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
 const SAID_FOR = new Set(
-  `yd=cu yd,yd=sq yd,mil=mm,mil=mL,mm=mm²,mil=mm²,°=°F,°=°C,lb=psi,square=m²,g=gal,g=gauge,gal=gpf,gal=gpm,L=L/min,day=night`
+  `yd=cu yd,yd=sq yd,mil=mm,mil=mL,mm=mm²,mil=mm²,°=°F,°=°C,lb=psi,square=m²,g=gal,g=gauge,gal=gpf,d=penny,d=day,K=kW,gal=gpm,L=L/min,day=night`
     .split(',')
     .flatMap(pair => [pair, pair.split('=').reverse().join('=')]),
 );

@@ -17,6 +17,7 @@ import type {
   Span,
 } from '../types';
 import { compare } from './compare';
+import { dropped, invented } from './leftovers';
 import {
   isFirm,
   mentionsIn,
@@ -56,14 +57,14 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
         price?.certainty !== 'plain' && price?.certainty !== 'likely',
     ),
     wrote.filter(mention => !isPrice(mention)),
-    draft,
   );
+  const missing = dropped(result.onlySaid, draft);
   const carried = new Set(result.kept.map(pair => pair.said));
   const paired = (kind: 'changed' | 'unit' | 'swapped'): Finding[] =>
     result[kind].map(pair => finding(kind, pair.said, pair.wrote));
   const faulted = new Set(
     [
-      ...result.dropped,
+      ...missing,
       ...[...result.changed, ...result.unit, ...result.swapped].map(
         pair => pair.said,
       ),
@@ -79,8 +80,10 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
       ...paired('swapped'),
       ...paired('changed'),
       ...paired('unit'),
-      ...result.dropped.map(mention => finding('dropped', mention, null)),
-      ...result.invented.map(mention => finding('invented', null, mention)),
+      ...missing.map(mention => finding('dropped', mention, null)),
+      ...invented(result.onlyWritten, note).map(mention =>
+        finding('invented', null, mention),
+      ),
       ...caps.findings,
     ],
     kept: [...keptQuantities(carriedWhole), ...caps.kept],

@@ -1,3 +1,4 @@
+import { findPhrases, phraseList } from '../../quantities/phrases';
 import { textAt } from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
 import { wordSet } from '../../quantities/wordSet';
@@ -9,7 +10,9 @@ import { plausible, type Pair } from './pairing';
 
 const SINGLES_OUT = wordSet('a an another the this that');
 const SHARES = wordSet('each both apiece');
+const SPANS_OF_DAYS = phraseList('weekend|weekends|wknd|weekday|weekdays, m f');
 const NAME_REACH = 5;
+const ENUMERATION_REACH = 16;
 
 /** Whether a number that the note says twice needs saying only once. */
 export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
@@ -76,7 +79,7 @@ export function isJustOne({ part, figure }: Mention): boolean {
 }
 
 /** The terms that a text names as single things: "a glass shelf". */
-export function singleThings(passages: Passage[]): Set<string> {
+function singleThings(passages: Passage[]): Set<string> {
   return new Set(
     passages.flatMap(passage =>
       passage.tokens.flatMap((token, at) => {
@@ -93,23 +96,24 @@ export function singleThings(passages: Passage[]): Set<string> {
 }
 
 /** A number that a writer adds for the grammar's sake: "the two rooms", "a second visit". */
-export function onlyRefersBack({
-  figure,
-  part,
-  passage,
-}: DraftMention): boolean {
+function onlyRefersBack({ figure, part, passage }: DraftMention): boolean {
   if (
     part.value === 1 &&
     part.unit === 'coat' &&
     figure.next - figure.first > 2
   )
     return true;
-  if (figure.kind === 'ordinal')
+  if (figure.kind === 'ordinal') {
+    const enumerates = passage.tokens
+      .slice(Math.max(0, figure.first - ENUMERATION_REACH), figure.first)
+      .some(token => token.text === 'first');
     return (
-      part.value === 2 &&
-      textAt(passage.tokens, figure.first - 1) === 'a' &&
-      textAt(passage.tokens, figure.next) !== 'coat'
+      enumerates ||
+      (part.value === 2 &&
+        textAt(passage.tokens, figure.first - 1) === 'a' &&
+        textAt(passage.tokens, figure.next) !== 'coat')
     );
+  }
   return (
     part.value === 2 &&
     !part.unit &&
@@ -117,5 +121,38 @@ export function onlyRefersBack({
     /^(the|these)$/.test(textAt(passage.tokens, figure.first - 1)) &&
     passage.tokens[figure.next]?.gap !== 'hyphen' &&
     passage.field !== 'scope'
+  );
+}
+
+export function addsNothing(mention: DraftMention): boolean {
+  return isJustOne(mention) || onlyRefersBack(mention);
+}
+
+/** Of the numbers that only the note has, those that a reader would miss. */
+export function dropped(onlySaid: Mention[], draft: Passage[]): Mention[] {
+  const singles = singleThings(onlySaid.some(isJustOne) ? draft : []);
+  return onlySaid.filter(mention => {
+    const { figure, part, thing } = mention;
+    // A weekday is as often chatter, and the 0 of a "3-0" door goes unsaid.
+    if (
+      figure.kind === 'weekday' ||
+      (part.value === 0 && figure.parts.length > 1)
+    )
+      return false;
+    if (!isJustOne(mention) || part.unit) return true;
+    return thing.length > 0 && !thing.some(term => singles.has(term));
+  });
+}
+
+/** Of the numbers that only the draft has, those that the note gives no ground for. */
+export function invented(
+  onlyWritten: DraftMention[],
+  note: Passage,
+): DraftMention[] {
+  const spansDays =
+    onlyWritten.length > 0 &&
+    findPhrases(SPANS_OF_DAYS, note.tokens).length > 0;
+  return onlyWritten.filter(
+    mention => !(spansDays && mention.figure.kind === 'weekday'),
   );
 }

@@ -12,7 +12,7 @@ export interface Pair {
   wrote: DraftMention;
 }
 
-type Scorer = (said: Mention, wrote: DraftMention) => number | null;
+export type Scorer = (said: Mention, wrote: DraftMention) => number | null;
 
 /** Pairs mentions one to one, best score first. A null score forbids a pair. */
 export function pairUp(
@@ -90,7 +90,10 @@ export function plausible(one: Mention, other: Mention): boolean {
   if (!SOUNDALIKES.has(textAt(one.passage.tokens, one.figure.first))) {
     if (one.figure.kind === 'ordinal' && other.figure.kind === 'amount')
       return false;
-    return sameUnit(one, other) || overlap(one.thing, other.thing) > 0;
+    return (
+      sameUnit(one, other) ||
+      (!other.part.unit && overlap(one.thing, other.thing) > 0)
+    );
   }
   return one.part.unit
     ? sameUnit(one, other)

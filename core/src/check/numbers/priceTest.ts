@@ -1,3 +1,4 @@
+import { isApiece } from '../../quantities/prices';
 import { textAt } from '../../quantities/tokens';
 import { wordSet } from '../../quantities/wordSet';
 import { isFirm, type DraftMention, type Mention } from './mentions';
@@ -55,8 +56,7 @@ export function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
 function isRate({ price, figure, passage }: Mention): boolean {
   return (
     price !== null &&
-    (price.next > figure.next ||
-      /^(each|apiece)$/.test(textAt(passage.tokens, figure.next)))
+    (price.next > figure.next || isApiece(passage.tokens, figure))
   );
 }
 

@@ -1,4 +1,4 @@
-import { nearby } from '../lists';
+import { groupBy, nearby } from '../lists';
 import { isPlaceTerm } from '../terms';
 import { sameUnit, unitsAgree } from './agreement';
 import { affinity, type Role } from './context';
@@ -11,9 +11,15 @@ const CLEAR_LEAD = 0.45;
 
 /** The pairs whose values have traded places, each now paired by what it is said of. */
 export function findSwaps(pairs: Pair[]): Pair[] {
-  const ordered = [...pairs].sort(
-    (a, b) => a.said.part.first - b.said.part.first,
-  );
+  // A unit or a room that is named twice has no one place to be in.
+  const byValue = groupBy(pairs, pair => keyOf(pair.said));
+  const ordered = pairs
+    .filter(
+      pair =>
+        pair.wrote.figure.kind !== 'label' ||
+        byValue.get(keyOf(pair.said))?.length === 1,
+    )
+    .sort((a, b) => a.said.part.first - b.said.part.first);
   const swapped = new Set<Pair>();
   return ordered.flatMap((one, index) => {
     if (swapped.has(one)) return [];
@@ -61,7 +67,10 @@ function couldTrade(one: Pair, other: Pair): boolean {
   const fractionalCount =
     both.some(pair => pair.said.counts) &&
     both.some(pair => !Number.isInteger(pair.said.part.value));
-  return !keptUnlikeUnits && !fractionalCount;
+  const keptUnlikeShapes =
+    both.every(pair => pair.said.figure.kind === pair.wrote.figure.kind) &&
+    both.filter(pair => pair.said.figure.kind === 'size').length === 1;
+  return !keptUnlikeShapes && !keptUnlikeUnits && !fractionalCount;
 }
 
 /** The old size told in the reason, and the new one in the scope. */

@@ -1,0 +1,34 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { readLabelledFile } from '../../../scripts/eval/labelledFile';
+import { scoreCheck } from '../../../scripts/eval/scores';
+import { findingsOf } from './support';
+
+const FOLDER = join(__dirname, '../../data');
+const SETS = readdirSync(FOLDER)
+  .filter(name => name.endsWith('.jsonl'))
+  .map(name => ({ name, rows: readLabelledFile(join(FOLDER, name)).drafts }));
+const ALL = SETS.flatMap(set => set.rows);
+const rate = ({ count, of }) => count / of;
+
+test.each(SETS)('$name meets the targets', ({ rows }) => {
+  const score = scoreCheck(rows);
+  expect(rate(score.caught)).toBeGreaterThanOrEqual(0.93);
+  expect(score.byKind.filter(([, share]) => rate(share) < 0.7)).toEqual([]);
+  expect(rate(score.falseAlarms)).toBeLessThanOrEqual(0.03);
+});
+
+test('the sets together hold their score, and no faithful draft would be refused', () => {
+  const score = scoreCheck(ALL);
+  expect(rate(score.caught)).toBeGreaterThanOrEqual(0.98);
+  expect(rate(score.rightKind)).toBeGreaterThanOrEqual(0.99);
+  expect(rate(score.falseAlarms)).toBeLessThanOrEqual(0.005);
+  expect(score.falseRefusals.count).toBe(0);
+});
+
+test('a note copied word for word has no fault but its prices', () => {
+  const faulted = [...new Set(ALL.map(row => row.note))].flatMap(note =>
+    findingsOf(note, note).filter(([kind]) => kind !== 'price'),
+  );
+  expect(faulted).toEqual([]);
+});
