@@ -5,4 +5,6 @@ export interface SavedAccount extends Pick<Account, 'user' | 'profile'> {
   plan: Pick<Account, 'entitlement' | 'usage' | 'aiProvider'> | null;
   /** The AI provider that the user agreed to send notes to. */
   consentedProvider: string | null;
+  /** Set from asking for the account's deletion until the server says that it still exists. */
+  deletionAsked?: boolean;
 }

@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Devices } from '../device';
 import { deleteAccount, endSession } from '../services/account';
 import { requestCode, verifyCode } from '../services/auth';
+import { stageAccount } from './account/staging';
 import { NewerFormatError } from './disk/accountDisk';
 import { openAccount, type OpenAccount } from './openAccount';
 import { save, saveOrThrow } from './saving';
@@ -11,7 +12,8 @@ export type SessionState =
   | { status: 'starting' }
   | {
       status: 'signedOut';
-      /** Set when the server ended the session. */ expiredEmail?: string;
+      /** Set when the server ended the session. */
+      expiredEmail?: string;
     }
   | { status: 'signedIn'; account: OpenAccount }
   | { status: 'unreadable'; needsUpdate: boolean };
@@ -44,10 +46,6 @@ export function createSessionHost(
   }
 
   async function enter(session: Session): Promise<void> {
-    const onSignedOut = (): void => {
-      // A session left in the keychain is dead already, and is refused again at the next start.
-      leave(session.user.email).catch(() => {});
-    };
     try {
       setState({
         status: 'signedIn',
@@ -61,13 +59,35 @@ export function createSessionHost(
     }
   }
 
-  async function leave(expiredEmail?: string): Promise<void> {
+  function onSignedOut(): void {
     if (state.status !== 'signedIn') return;
-    state.account.close();
-    await state.account.store.dispatch(save());
-    await devices.sessions
-      .clear()
-      .finally(() => setState({ status: 'signedOut', expiredEmail }));
+    const { account, sync } = state.account.store.getState();
+    // A session that dies after an unanswered deletion means that the deletion went through.
+    const erase =
+      account.deletionAsked && Object.keys(sync.outbox).length === 0;
+    // A session left in the keychain is dead already, and is refused again at the next start.
+    leave(erase ? { erase } : { expiredEmail: account.user.email }).catch(
+      () => {},
+    );
+  }
+
+  async function leave({
+    erase,
+    expiredEmail,
+  }: { erase?: boolean; expiredEmail?: string } = {}): Promise<void> {
+    if (state.status !== 'signedIn') return;
+    const { store, tools, close } = state.account;
+    close();
+    try {
+      await store.dispatch(save());
+      if (erase) {
+        await tools.photos.removeAll();
+        await devices.openStorage(store.getState().account.user.id).clear();
+      }
+      await devices.sessions.clear();
+    } finally {
+      setState({ status: 'signedOut', expiredEmail });
+    }
   }
 
   return {
@@ -102,10 +122,10 @@ export function createSessionHost(
     async deleteAccount() {
       if (state.status !== 'signedIn') return;
       const { store, tools } = state.account;
+      store.dispatch(stageAccount({ deletionAsked: true }));
+      await store.dispatch(save());
       await deleteAccount(tools.api);
-      await leave();
-      await devices.openStorage(store.getState().account.user.id).clear();
-      await tools.photos.removeAll();
+      await leave({ erase: true });
     },
   };
 }

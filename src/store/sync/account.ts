@@ -31,7 +31,7 @@ export const syncAccount =
     dispatch(adoptProfile(profile));
     // A draft or a purchase that ended meanwhile knows better than this reply.
     if (getState().account.plan === planBefore)
-      dispatch(stageAccount({ user, plan }));
+      dispatch(stageAccount({ user, plan, deletionAsked: undefined }));
     await dispatch(save());
     if (!allSent) throw new Error('The profile is still unsent');
   };

@@ -33,6 +33,9 @@ const evidenceOf =
         : 0;
     },
     attach(id) {
+      if (getState().tickets.records[ticketId]?.ticket.status !== 'draft') {
+        throw new Error('Another device locked or deleted the ticket');
+      }
       const photo = dispatch(newPhoto(id, 'evidence'));
       dispatch(enqueue({ kind: 'photo', id }));
       dispatch(

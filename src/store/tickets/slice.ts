@@ -24,8 +24,9 @@ const initialState: TicketsState = {
 };
 
 function newestFirst(a: TicketSummary, b: TicketSummary): number {
-  if (a.createdAt === b.createdAt) return b.revision - a.revision;
-  return a.createdAt < b.createdAt ? 1 : -1;
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? 1 : -1;
+  // A copy shares its original's time and revision, and the two must not swap places.
+  return b.revision - a.revision || (a.id < b.id ? 1 : -1);
 }
 
 function merge(
