@@ -26,3 +26,8 @@ body,
   flex-direction: column;
   overflow: hidden;
 }
+
+/* On a phone a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

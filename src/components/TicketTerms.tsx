@@ -1,8 +1,9 @@
-import { ticketTotals, type Business, type Ticket } from '@sayslip/core';
+import type { Business, Ticket } from '@sayslip/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { chargedLines, totalRows, workTitle } from '../documents';
 import { Card, Labeled, Rule, Stack, Text } from '../ui';
-import { LineAmount, TotalRows } from './Amounts';
+import { LineAmount, Totals } from './Amounts';
 
 /** What the customer agrees to. It never shows the note. */
 export function TicketTerms({
@@ -24,25 +25,17 @@ export function TicketTerms({
     <Card>
       <Labeled label={parties}>
         <Text role="heading" aria-level={2} variant="heading">
-          {ticket.title || ticket.jobName}
+          {workTitle(ticket)}
         </Text>
       </Labeled>
       <Text>{ticket.scope}</Text>
       {ticket.reason !== '' && <Text>{ticket.reason}</Text>}
       <Rule />
       <Stack gap="xs">
-        {(ticket.noCharge
-          ? []
-          : [...ticket.laborLines, ...ticket.materialLines]
-        ).map(line => (
+        {chargedLines(ticket).map(line => (
           <LineAmount key={line.id} line={line} currency={business.currency} />
         ))}
-        <TotalRows
-          totals={ticketTotals(ticket)}
-          taxPercent={ticket.taxPercent}
-          noCharge={ticket.noCharge}
-          currency={business.currency}
-        />
+        <Totals {...totalRows(ticket, business.currency, t)} />
       </Stack>
       {ticket.approvalWording !== '' && (
         <Text variant="strong">{ticket.approvalWording}</Text>

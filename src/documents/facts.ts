@@ -5,6 +5,9 @@ import {
   ticketTotals,
   type Approval,
   type Business,
+  type LaborLine,
+  type MaterialLine,
+  type Priced,
   type Ticket,
 } from '@sayslip/core';
 import type { TFunction } from 'i18next';
@@ -61,44 +64,48 @@ export function voidNotice(ticket: LockedTicket, t: TFunction): string {
   return t('documents.voidedOn', { date });
 }
 
-export function pricedLines(
-  ticket: Ticket,
+type Line = LaborLine | MaterialLine;
+
+export function pricedLine(
+  line: Line,
   currency: string,
   t: TFunction,
-): { labor: PricedLine[]; materials: PricedLine[] } {
-  if (ticket.noCharge) return { labor: [], materials: [] };
+): PricedLine {
+  const isLabor = 'hours' in line;
   return {
-    labor: ticket.laborLines.map(line => ({
-      description: line.description.trim() || t('ticket.labor'),
-      quantity: t('documents.hours', { hours: line.hours }),
-      price: formatMoney(line.rate, currency),
-      amount: formatMoney(lineTotal(line), currency),
-    })),
-    materials: ticket.materialLines.map(line => ({
-      description: line.description.trim() || t('ticket.materials'),
-      quantity: joinFilled([line.quantity, line.unit], ' '),
-      price: formatMoney(line.unitPrice, currency),
-      amount: formatMoney(lineTotal(line), currency),
-    })),
+    description:
+      line.description.trim() ||
+      t(isLabor ? 'ticket.labor' : 'ticket.materials'),
+    quantity: isLabor
+      ? t('documents.hours', { hours: line.hours })
+      : joinFilled([line.quantity, line.unit], ' '),
+    price: formatMoney(isLabor ? line.rate : line.unitPrice, currency),
+    amount: formatMoney(lineTotal(line), currency),
   };
 }
 
-/** Each line as "Old-work box, 3 ea × $4.99" and its amount. */
-export function lineSummaries(
-  ticket: Ticket,
+/** "Old-work box, 3 ea × $4.99" and its amount. */
+export function lineSummary(
+  line: Line,
   currency: string,
   t: TFunction,
-): AmountRow[] {
-  const { labor, materials } = pricedLines(ticket, currency, t);
-  return [...labor, ...materials].map(line => ({
-    label: `${line.description}, ${line.quantity} × ${line.price}`,
-    amount: line.amount,
-  }));
+): AmountRow {
+  const { description, quantity, price, amount } = pricedLine(
+    line,
+    currency,
+    t,
+  );
+  return { label: `${description}, ${quantity} × ${price}`, amount };
+}
+
+/** A draft keeps its lines while "no charge" is ticked, but a customer is not shown them. */
+export function chargedLines(ticket: Priced): Line[] {
+  return ticket.noCharge ? [] : [...ticket.laborLines, ...ticket.materialLines];
 }
 
 /** `steps` are the subtotal and the tax, where the ticket has them. */
 export function totalRows(
-  ticket: Ticket,
+  ticket: Priced,
   currency: string,
   t: TFunction,
 ): { steps: AmountRow[]; total: AmountRow } {

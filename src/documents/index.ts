@@ -1,3 +1,9 @@
-export { lineSummaries } from './facts';
+export {
+  chargedLines,
+  lineSummary,
+  totalRows,
+  workTitle,
+  type AmountRow,
+} from './facts';
 export { approvalRequest, customerMessage, invoiceNote } from './messages';
 export { ticketPrintJob } from './pdf/printJob';

@@ -2,9 +2,10 @@ import type { Business, Ticket } from '@sayslip/core';
 import type { TFunction } from 'i18next';
 import {
   asLocked,
+  chargedLines,
   documentName,
   joinFilled,
-  lineSummaries,
+  lineSummary,
   referenceLine,
   totalRows,
   voidNotice,
@@ -48,9 +49,10 @@ function workLines(ticket: Ticket, t: TFunction): string[] {
 
 function priceLines(ticket: Ticket, currency: string, t: TFunction): string[] {
   const { steps, total } = totalRows(ticket, currency, t);
-  return [...lineSummaries(ticket, currency, t), ...steps, total].map(
-    amountLine,
+  const lines = chargedLines(ticket).map(line =>
+    lineSummary(line, currency, t),
   );
+  return [...lines, ...steps, total].map(amountLine);
 }
 
 /** The summary that a customer is texted after approving. */

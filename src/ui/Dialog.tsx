@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from './buttons';
 import { Row, Stack } from './layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -42,14 +43,7 @@ export function Dialog({
   const styles = useStyles();
   const { title, body, confirmLabel, cancelLabel, destructive } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <Overlay label={title} onClose={() => onAnswer(false)}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.around}
@@ -76,6 +70,6 @@ export function Dialog({
           </Row>
         </Stack>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -8,6 +8,7 @@ export * from './form/FieldError';
 export * from './form/SearchField';
 export * from './form/TextField';
 export * from './Icon';
+export * from './ImageViewer';
 export * from './layout';
 export * from './Notice';
 export * from './screen/Header';

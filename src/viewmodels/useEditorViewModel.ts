@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  checkMoney,
-  readinessProblems,
-  ticketTotals,
-  type MoneyHint,
-  type Totals,
-} from '@sayslip/core';
+import { checkMoney, readinessProblems, type MoneyHint } from '@sayslip/core';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { totalRows } from '../documents';
 import { FIELDS, fieldNameOf, type FieldName } from '../models/fields';
 import { offeredLines, type OfferedLine } from '../models/offeredLines';
 import type { Navigation } from '../models/routes';
@@ -24,7 +20,7 @@ interface EditorViewModel {
   startAtPricing: boolean;
   offers: OfferedLine[];
   /** Null while a number can't be read, since any total would then be a guess. */
-  totals: Totals | null;
+  totals: ReturnType<typeof totalRows> | null;
   hints: MoneyHint[];
   /** How often the user has tried to go on. Blanks are marked from the first try. */
   attempts: number;
@@ -59,6 +55,7 @@ export function useEditorViewModel({
     taxPercent,
     noCharge,
   } = ticket;
+  const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const [attempts, setAttempts] = useState(0);
@@ -69,32 +66,24 @@ export function useEditorViewModel({
     .map(fieldNameOf)
     .filter(name => isInEditor(name, noCharge));
   const unreadAmount = unreadNames.some(name => FIELDS[name].amount);
-  const money = useMemo(() => {
-    const priced = {
-      roughNote,
-      scope,
-      laborLines,
-      materialLines,
-      taxPercent,
-      noCharge,
-    };
-    return {
-      totals: ticketTotals(priced),
-      hints: hasLines || noCharge ? checkMoney(priced) : [],
-    };
-  }, [
-    roughNote,
-    scope,
-    laborLines,
-    materialLines,
-    taxPercent,
-    noCharge,
-    hasLines,
-  ]);
+  const currency = useAppSelector(state => state.account.profile.currency);
+  const priced = useMemo(
+    () => ({ laborLines, materialLines, taxPercent, noCharge }),
+    [laborLines, materialLines, taxPercent, noCharge],
+  );
+  const totals = useMemo(
+    () => totalRows(priced, currency, t),
+    [priced, currency, t],
+  );
+  const hints = useMemo(
+    () => checkMoney({ ...priced, roughNote, scope }),
+    [priced, roughNote, scope],
+  );
 
   return {
-    ...(unreadAmount ? { totals: null, hints: [] } : money),
-    currency: useAppSelector(state => state.account.profile.currency),
+    totals: unreadAmount ? null : totals,
+    hints: !unreadAmount && (hasLines || noCharge) ? hints : [],
+    currency,
     saved: useAppSelector(state => !state.sync.saveFailed),
     offers: useMemo(
       () => offeredLines({ roughNote, reference }),

@@ -4,7 +4,7 @@ import { TimeField } from '../components/approval/TimeField';
 import { AppScreen } from '../components/AppScreen';
 import { CheckedField } from '../components/CheckedField';
 import { ImportNotice } from '../components/photos/ImportNotice';
-import { PhotoGrid } from '../components/photos/PhotoGrid';
+import { EvidenceCard, PhotoGrid } from '../components/photos/PhotoGrid';
 import { TicketTerms } from '../components/TicketTerms';
 import type { TicketRecord } from '../models/ticketRecord';
 import {
@@ -72,7 +72,6 @@ export function ApprovalScreen({
         </Card>
       )}
       <TicketTerms ticket={ticket} business={model.business} />
-      <PhotoGrid photos={ticket.photos} />
       <Labeled label={t('approval.how')}>
         <Segmented
           label={t('approval.how')}
@@ -84,6 +83,7 @@ export function ApprovalScreen({
       </Labeled>
       {method === 'verbal' && <VerbalForm model={model} />}
       {method === 'writtenReply' && <WrittenReplyForm model={model} />}
+      <EvidenceCard photos={ticket.photos} />
     </AppScreen>
   );
 }

@@ -27,7 +27,14 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   // It stays mounted, to notice when access is given in the phone's settings.
   hidden: { display: 'none' },
-  latest: { position: 'absolute', left: space.sm, bottom: space.sm },
+  latest: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    padding: 3,
+    borderRadius: radius.card,
+    backgroundColor: colors.paper,
+  },
 }));
 
 export function CameraScreen({

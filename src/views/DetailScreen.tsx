@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApprovalRecord } from '../components/approval/ApprovalRecord';
 import { AppScreen } from '../components/AppScreen';
 import { History } from '../components/History';
-import { PhotoGrid } from '../components/photos/PhotoGrid';
+import { EvidenceCard } from '../components/photos/PhotoGrid';
 import { TicketTerms } from '../components/TicketTerms';
 import { ticketName } from '../i18n/names';
 import type { TicketRecord } from '../models/ticketRecord';
@@ -35,7 +35,6 @@ export function DetailScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const model = useDetailViewModel(ticket);
-  const evidence = photosOfKind(ticket, 'evidence');
 
   const footer = (
     <Row wrap>
@@ -74,11 +73,7 @@ export function DetailScreen({
           screenshots={photosOfKind(ticket, 'replyScreenshot')}
         />
       )}
-      {evidence.length > 0 && (
-        <Card title={t('photos.title')} icon="image">
-          <PhotoGrid photos={evidence} />
-        </Card>
-      )}
+      <EvidenceCard photos={photosOfKind(ticket, 'evidence')} />
       <Card title={t('note.job')} icon="briefcase">
         {JOB_FIELDS.filter(field => ticket[field]).map(field => (
           <Labeled key={field} label={t(`fields.${field}`)}>

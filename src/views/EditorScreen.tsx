@@ -1,7 +1,6 @@
-import { formatMoney } from '@sayslip/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TotalRows } from '../components/Amounts';
+import { Totals } from '../components/Amounts';
 import { AppScreen } from '../components/AppScreen';
 import { LinesCard } from '../components/editor/LinesCard';
 import { PhotoStrip } from '../components/editor/PhotoStrip';
@@ -47,9 +46,6 @@ export function EditorScreen({
 
   const wording = (
     <>
-      <Card title={t('note.job')} icon="briefcase">
-        <JobFields ticketId={ticket.id} required={required} />
-      </Card>
       <WorkCard
         ticketId={ticket.id}
         note={ticket.roughNote}
@@ -58,6 +54,9 @@ export function EditorScreen({
         onCopyNote={model.copyNoteToScope}
         onEditNote={model.editNote}
       />
+      <Card title={t('note.job')} icon="briefcase">
+        <JobFields ticketId={ticket.id} required={required} />
+      </Card>
     </>
   );
 
@@ -75,12 +74,7 @@ export function EditorScreen({
           <TicketField ticketId={ticket.id} name="taxPercent" />
         )}
         {totals ? (
-          <TotalRows
-            totals={totals}
-            taxPercent={ticket.taxPercent}
-            noCharge={ticket.noCharge}
-            currency={currency}
-          />
+          <Totals {...totals} />
         ) : (
           <Text color="quiet">{t('editor.noTotal')}</Text>
         )}
@@ -112,7 +106,7 @@ export function EditorScreen({
       title={ticketName(ticket, t)}
       corner={model.saved && <Badge label={t('editor.saved')} />}
       attempts={model.attempts}
-      keypadText={`${t('ticket.total')} ${totals ? formatMoney(totals.total, currency) : '—'}`}
+      keypadText={`${t('ticket.total')} ${totals?.total.amount ?? '—'}`}
       footer={
         <Button
           icon="check-circle"

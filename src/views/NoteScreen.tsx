@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { AppScreen } from '../components/AppScreen';
 import { DraftsLeftChip } from '../components/DraftsLeftChip';
 import { JobFields } from '../components/JobFields';
+import { RecentJobs } from '../components/RecentJobs';
 import { TicketField } from '../components/TicketField';
 import { routeFor } from '../models/routes';
 import type { TicketRecord } from '../models/ticketRecord';
 import {
   Button,
   Card,
-  Chip,
   Icon,
   LinkButton,
   Notice,
@@ -100,33 +99,11 @@ export function NoteScreen({ record }: { record: TicketRecord }): ReactElement {
         </Row>
       </Card>
       <Card>
-        {model.jobs.length > 0 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-          >
-            <Row role="radiogroup" aria-label={t('note.recentJobs')} gap="xs">
-              {model.jobs.map((job, index) => (
-                <Chip
-                  key={index}
-                  label={
-                    model.jobs.some(
-                      other => other !== job && other.jobName === job.jobName,
-                    )
-                      ? `${job.jobName}, ${job.customerName}`
-                      : job.jobName
-                  }
-                  chosen={
-                    job.jobName === ticket.jobName &&
-                    job.customerName === ticket.customerName
-                  }
-                  onPress={() => model.chooseJob(job)}
-                />
-              ))}
-            </Row>
-          </ScrollView>
-        )}
+        <RecentJobs
+          jobs={model.jobs}
+          current={ticket}
+          onChoose={model.chooseJob}
+        />
         <JobFields ticketId={ticket.id} />
       </Card>
       {ticket.number > 0 && (

@@ -8,7 +8,15 @@ import { MarkedText } from '../components/review/MarkedText';
 import { noteMarks } from '../components/review/marks';
 import { Verdict } from '../components/review/Verdict';
 import type { TicketRecord } from '../models/ticketRecord';
-import { Button, Card, Labeled, Notice, Panes, Row } from '../ui';
+import {
+  Button,
+  Card,
+  Labeled,
+  Notice,
+  Panes,
+  Row,
+  useWindowShape,
+} from '../ui';
 import { useReviewViewModel } from '../viewmodels/useReviewViewModel';
 
 export function ReviewScreen({
@@ -35,6 +43,10 @@ function Review({
   const { check, editing } = model;
   const note = record.ticket.roughNote;
   const warned = check.findings.length > 0;
+  const stopEditing = (): void => model.setEditing(null);
+  // On a phone the top of the screen scrolls away while typing, so the verdict moves to the form.
+  const verdictAtForm = !useWindowShape().wide && editing !== null;
+  const verdict = <Verdict note={note} draft={draft} check={check} />;
 
   const footer = (
     <Row wrap>
@@ -48,8 +60,12 @@ function Review({
         label={t(warned ? 'review.acceptAnyway' : 'review.accept')}
         onPress={model.accept}
       />
-      {warned && !editing && (
-        <Button label={t('review.edit')} onPress={model.editFirstFinding} />
+      {/* It keeps its place, or a double tap on Edit would land on Accept anyway. */}
+      {warned && (
+        <Button
+          label={t(editing ? 'app.done' : 'review.edit')}
+          onPress={editing ? stopEditing : model.editFirstFinding}
+        />
       )}
     </Row>
   );
@@ -62,14 +78,21 @@ function Review({
       attempts={model.attempts}
       footer={footer}
     >
-      <Verdict note={note} draft={draft} check={check} />
+      {!verdictAtForm && verdict}
       <Panes
         first={
-          <Card>
-            <Labeled label={t('review.yourNote')}>
-              <MarkedText testID="note" text={note} marks={noteMarks(check)} />
-            </Labeled>
-          </Card>
+          <>
+            <Card>
+              <Labeled label={t('review.yourNote')}>
+                <MarkedText
+                  testID="note"
+                  text={note}
+                  marks={noteMarks(check)}
+                />
+              </Labeled>
+            </Card>
+            {verdictAtForm && verdict}
+          </>
         }
         second={
           editing ? (
@@ -77,7 +100,7 @@ function Review({
               draft={draft}
               focus={editing}
               onChange={model.change}
-              onDone={() => model.setEditing(null)}
+              onDone={stopEditing}
             />
           ) : (
             <DraftCard draft={draft} check={check} onEdit={model.setEditing} />

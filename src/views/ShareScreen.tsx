@@ -13,6 +13,7 @@ import {
   radius,
   Row,
   themedStyles,
+  useWindowShape,
   Waiting,
 } from '../ui';
 import {
@@ -40,6 +41,7 @@ export function ShareScreen({
   const { t } = useTranslation();
   const model = useShareViewModel(ticket);
   const { report } = model;
+  const { sideways } = useWindowShape();
 
   const corner = (
     <>
@@ -53,6 +55,14 @@ export function ShareScreen({
     </>
   );
 
+  const sharePdf = (
+    <Button
+      icon="share"
+      label={t('share.sharePdf')}
+      onPress={model.sharePdf}
+      disabled={model.pdf.status !== 'ready'}
+    />
+  );
   const footer = (
     <>
       {report && (
@@ -61,12 +71,7 @@ export function ShareScreen({
           text={t(`share.${report}`)}
         />
       )}
-      <Button
-        icon="share"
-        label={t('share.sharePdf')}
-        onPress={model.sharePdf}
-        disabled={model.pdf.status !== 'ready'}
-      />
+      {!sideways && sharePdf}
       <Row wrap>
         <Button
           kind="secondary"
@@ -80,6 +85,7 @@ export function ShareScreen({
           label={t('share.copy')}
           onPress={model.copyInvoiceNote}
         />
+        {sideways && sharePdf}
       </Row>
     </>
   );

@@ -124,3 +124,20 @@ test('a repeat job takes at most 14 actions from opening the app to the share sh
   for (const text of ['Dana R.', '18 Alder St', '$237.60'])
     expect(pdf.text).toContain(text);
 });
+
+test('a long list folds its finished lines, which open on a tap', async ({
+  app,
+}) => {
+  await app.writeTicket();
+  for (const Hours of ['1', '2', '3', '4', '5'])
+    await app.addLine('Labor', { Hours });
+  await app.toList();
+  await app.cards().click();
+  await expect(app.part('subtotal')).toHaveText('$1,064.97');
+  await expect(app.field('Hours')).toHaveCount(0);
+
+  await app.tap(/^Labor, 5 h × \$60\.00/);
+  await app.tap('Remove line', app.line('Labor line 6'));
+  await app.answer('Remove line');
+  await expect(app.part('subtotal')).toHaveText('$764.97');
+});

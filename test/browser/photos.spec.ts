@@ -1,9 +1,6 @@
 import piexif from 'piexifjs';
 import { drawPicture, expect, test } from './app';
 
-const photo = (page, place) =>
-  page.getByRole('img', { name: `Photo ${place}`, exact: true });
-
 test.beforeEach(async ({ app }) => {
   await app.setUpBusiness();
   await app.writeTicket();
@@ -35,11 +32,16 @@ test('a rotated 12-megapixel photo is kept upright, shrunk, and without its plac
   // After a restart the picker's file is gone, and only the app's own copy is left.
   await app.restart();
   await app.cards().click();
-  const stored = await photo(page, 1).evaluate(
-    async image => new Uint8Array(await (await fetch(image.src)).arrayBuffer()),
-  );
+  await app.tap('Enlarge Photo 1');
+  const stored = await page
+    .getByRole('img', { name: 'Photo 1' })
+    .evaluate(
+      async image =>
+        new Uint8Array(await (await fetch(image.src)).arrayBuffer()),
+    );
   expect(piexif.load(Buffer.from(stored).toString('binary')).GPS).toEqual({});
 
+  await app.tap('Close');
   await app.getSigned();
   const pdf = await app.sharePdf();
   expect(pdf.images.map(image => image.pixels)).toEqual([

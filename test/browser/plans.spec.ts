@@ -140,3 +140,21 @@ test('someone subscribed through the other store is not sold a second plan', asy
   await expect(app.text('25 of 25 drafts left')).toBeVisible();
   await expect(app.button(/a month/)).toBeHidden();
 });
+
+test('a second account on the same store login is not charged for the first one’s plan', async ({
+  app,
+  email,
+  mailbox,
+}) => {
+  await app.tap('3 of 3 drafts left');
+  await app.tap(SUBSCRIBE);
+  await expect(app.text('25 of 25 drafts left')).toBeVisible();
+  await app.toList();
+  await app.signOut();
+
+  await app.signIn(`other-${email}`, mailbox);
+  await app.tap('3 of 3 drafts left');
+  await app.tap(SUBSCRIBE);
+  await expect(app.text('belongs to another Sayslip account')).toBeVisible();
+  await expect(app.text('3 of 3 drafts left')).toBeVisible();
+});

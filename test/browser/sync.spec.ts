@@ -1,11 +1,5 @@
 import { appOn, drawPicture, expect, NOTE, test } from './app';
 
-async function signOut(app) {
-  await app.tap('Settings');
-  await app.tap('Sign out');
-  await app.answer('Sign out');
-}
-
 async function signTicketWithPhoto(app) {
   await app.setUpBusiness();
   await app.writeTicket();
@@ -24,7 +18,7 @@ test('acceptance 10: tickets and photos reach a second device', async ({
   const original = await app.sharePdf();
   await app.toList();
   await app.synced();
-  await signOut(app);
+  await app.signOut();
 
   const tablet = appOn(await openDevice());
   await tablet.signIn(email, mailbox);
@@ -33,9 +27,7 @@ test('acceptance 10: tickets and photos reach a second device', async ({
     /Approved.*Alder St kitchen.*\$178\.17/,
   ]);
   await tablet.cards().click();
-  await expect(
-    tablet.page.getByRole('img', { name: 'Photo 1' }),
-  ).toBeAttached();
+  await expect(tablet.button('Enlarge Photo 1')).toBeVisible();
 
   await tablet.setSwitch('airplane', true);
   await tablet.tap('Share');
@@ -94,7 +86,7 @@ test('unsent tickets are counted at sign-out, hidden from the next account, and 
   await app.setSwitch('airplane', false);
   await app.signIn(`other-${email}`, mailbox);
   await expect(app.heading('No tickets yet')).toBeVisible();
-  await signOut(app);
+  await app.signOut();
 
   await app.signIn(email, mailbox);
   await expect(app.cards()).toContainText(['Alder St kitchen']);

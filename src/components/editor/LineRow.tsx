@@ -7,6 +7,7 @@ import {
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAsk } from '../../context/dialog';
 import { FIELDS, fieldKey, type FieldName } from '../../models/fields';
 import { useAppDispatch } from '../../store/hooks';
 import { removeLine } from '../../store/tickets/lines';
@@ -55,6 +56,7 @@ export const LineRow = memo(function Line({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const ask = useAsk();
   const isLabor = 'hours' in line;
   const isPriced = isLabor
     ? line.hours && line.rate
@@ -73,6 +75,20 @@ export const LineRow = memo(function Line({
         <Icon name="edit-2" size={16} color="link" />
       </Tappable>
     );
+  }
+
+  const total = formatMoney(lineTotal(line), currency);
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('editor.removeLineTitle'),
+      body: t('editor.removeLineBody', { amount: total }),
+      confirmLabel: t('editor.removeLine'),
+      cancelLabel: t('app.cancel'),
+      destructive: true,
+    };
+    if (!isPriced || (await ask(question)))
+      dispatch(removeLine(ticketId, line.id));
   }
 
   function field(name: FieldName, value: string): ReactElement {
@@ -121,10 +137,10 @@ export const LineRow = memo(function Line({
           icon="trash-2"
           color="quiet"
           label={t('editor.removeLine')}
-          onPress={() => dispatch(removeLine(ticketId, line.id))}
+          onPress={remove}
         />
         <Text testID="line-total" variant="heading">
-          {isPriced ? formatMoney(lineTotal(line), currency) : '—'}
+          {isPriced ? total : '—'}
         </Text>
       </Row>
     </Stack>

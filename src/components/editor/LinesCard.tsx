@@ -35,7 +35,9 @@ function linesOf(
         materials: [
           {
             id,
-            description: suggestion.description,
+            description: suggestion.description.replace(/^[a-z]/, first =>
+              first.toUpperCase(),
+            ),
             quantity: suggestion.quantity,
             unit: suggestion.unit,
           },

@@ -2,7 +2,7 @@ import type { Photo } from '@sayslip/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row, size, Stack, Text } from '../../ui';
+import { Card, Row, size, Stack, Text } from '../../ui';
 import { StoredImage } from './StoredImage';
 
 const styles = StyleSheet.create({ captioned: { maxWidth: size.thumbnail } });
@@ -37,5 +37,19 @@ export function PhotoGrid({
         </Stack>
       ))}
     </Row>
+  );
+}
+
+export function EvidenceCard({
+  photos,
+}: {
+  photos: Photo[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (photos.length === 0) return null;
+  return (
+    <Card title={t('photos.title')} icon="image">
+      <PhotoGrid photos={photos} />
+    </Card>
   );
 }

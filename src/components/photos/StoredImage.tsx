@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { locateImage } from '../../store/images';
 import {
   Icon,
+  ImageViewer,
   radius,
   size,
   space,
@@ -24,7 +25,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: tones.neutral.ground,
   },
   evidence: { width: size.thumbnail, height: 112 },
-  replyScreenshot: { width: 84, height: 150 },
+  replyScreenshot: { width: 82, height: 150 },
   logo: {
     width: size.thumbnail,
     height: 74,
@@ -64,6 +65,7 @@ export function StoredImage({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [uri, setUri] = useState<string | null>();
+  const [enlarged, setEnlarged] = useState(false);
   const arrivalsWhileMissing = useAppSelector(state =>
     uri ? null : state.sync.photosArrived,
   );
@@ -76,13 +78,24 @@ export function StoredImage({
   return (
     <View style={[styles.frame, styles[shape]]}>
       {!!uri && (
-        <Image
-          aria-label={label}
-          accessible
-          source={{ uri }}
-          resizeMethod="resize"
-          resizeMode={shape === 'logo' ? 'contain' : 'cover'}
+        <Tappable
+          aria-label={t('photos.enlarge', { name: label })}
+          onPress={() => setEnlarged(true)}
           style={StyleSheet.absoluteFill}
+        >
+          <Image
+            source={{ uri }}
+            resizeMethod="resize"
+            resizeMode={shape === 'logo' ? 'contain' : 'cover'}
+            style={StyleSheet.absoluteFill}
+          />
+        </Tappable>
+      )}
+      {!!uri && enlarged && (
+        <ImageViewer
+          uri={uri}
+          label={label}
+          onClose={() => setEnlarged(false)}
         />
       )}
       {uri === null && (

@@ -71,7 +71,11 @@ export function DraftForm({
     <Card
       title={t('review.editDraft')}
       action={
-        <LinkButton icon="check" label={t('app.done')} onPress={onDone} />
+        <LinkButton
+          icon="check"
+          label={t('review.doneEditing')}
+          onPress={onDone}
+        />
       }
     >
       {(['title', ...BODY_FIELDS] as const).map(field => (

@@ -1,5 +1,5 @@
 import {
-  pricedLines,
+  pricedLine,
   totalRows,
   workTitle,
   type AmountRow,
@@ -49,7 +49,10 @@ function amountRow({ label, amount }: AmountRow): Html {
 
 export function prices({ ticket, t }: Sheet): Html {
   const { currency } = ticket.business;
-  const { labor, materials } = pricedLines(ticket, currency, t);
+  const labor = ticket.laborLines.map(line => pricedLine(line, currency, t));
+  const materials = ticket.materialLines.map(line =>
+    pricedLine(line, currency, t),
+  );
   const { steps, total } = totalRows(ticket, currency, t);
   const amount = t('documents.amount');
   return markup`

@@ -4,10 +4,10 @@ export const common = {
     tagline: 'Say the extra work. Get it signed.',
     back: 'Back',
     cancel: 'Cancel',
+    close: 'Close',
     done: 'Done',
     ok: 'OK',
     retry: 'Try again',
-    working: 'Working',
     openSettings: 'Open phone settings',
     saveFailed: 'Not saved',
     saveFailedBody:

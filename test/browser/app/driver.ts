@@ -42,6 +42,11 @@ export function appOn(device) {
       );
       await app.synced();
     },
+    async signOut() {
+      await app.tap('Settings');
+      await app.tap('Sign out');
+      await app.answer('Sign out');
+    },
     synced: () => expect(app.text('Everything is synced')).toBeVisible(),
 
     async toList() {

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+interface Props {
+  label: string;
+  /** Android's back button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Covers the whole window, whichever way the device is held. */
+export function Overlay({ label, onClose, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
