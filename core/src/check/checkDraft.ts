@@ -10,7 +10,9 @@ const FIELDS: DraftField[] = ['title', 'scope', 'reason', 'approvalWording'];
 /** Compares a draft with the note that it came from. A faithful draft has no findings. */
 export function checkDraft(note: string, draft: Draft): DraftCheck {
   const said = readPassage(note);
-  const wrote = FIELDS.map(field => ({ field, ...readPassage(draft[field]) }));
+  const wrote = FIELDS.map(field =>
+    Object.assign(readPassage(draft[field]), { field }),
+  );
   const numbers = checkNumbers(said, wrote);
   const limits = checkLimits(said, wrote);
   return {

@@ -7,8 +7,8 @@ export function nearby<Item>(
   position: number,
 ): readonly Item[] {
   if (items.length <= NEIGHBOURS) return items;
-  const first = Math.round(position * (items.length - NEIGHBOURS));
-  return items.slice(first, first + NEIGHBOURS);
+  const from = Math.round(position * (items.length - NEIGHBOURS));
+  return items.slice(from, from + NEIGHBOURS);
 }
 
 export function groupBy<Item, Key>(

@@ -23,21 +23,26 @@ export function readPassage(text: string): Passage {
   return { tokens, terms: tokens.map(termOf), stretches: scan(tokens) };
 }
 
-/** The figures of a spoken passage, with what the speaker took back marked. */
-export function spokenFigures(
-  { tokens, stretches }: Passage,
-  choose: (readings: Readings) => Reading = readings => readings[0],
-): Figure[] {
-  return markRetractions(tokens, stretches.flatMap(choose));
+type Chooser = (readings: Readings) => Reading;
+
+export function figuresOf({ stretches }: Passage, choose?: Chooser): Figure[] {
+  const figures: Figure[] = [];
+  for (const readings of stretches)
+    figures.push(...(choose?.(readings) ?? readings[0]));
+  return figures;
 }
 
-export function termsIn({ terms }: Passage, { first, next }: Run): string[] {
-  return terms.slice(first, next).filter(Boolean);
-}
+/** The figures of a spoken passage, with what the speaker took back marked. */
+export const spokenFigures = (passage: Passage, choose?: Chooser): Figure[] =>
+  markRetractions(passage.tokens, figuresOf(passage, choose));
+
+export const termsIn = ({ terms }: Passage, { from, to }: Run): string[] =>
+  terms.slice(from, to).filter(Boolean);
 
 export function draftSpan(
   { tokens, field }: DraftPassage,
   run: Run,
 ): DraftSpan {
-  return { field, ...spanOf(tokens, run) };
+  const { start, end } = spanOf(tokens, run);
+  return { field, start, end };
 }

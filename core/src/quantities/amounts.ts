@@ -1,13 +1,14 @@
 import { readCardinal, type Cardinal } from './cardinals';
 import { chain } from './chains';
+import { isContactDetail } from './contactDetails';
 import { figureOf, type Figure, type Reading, type Readings } from './figure';
-import { isContactDetail, isDoubtful } from './lookalikes';
+import { isDoubtful } from './lookalikes';
 import { measure } from './measures';
 import { readHalves, readNumber } from './numbers';
 import { SMALL, TENS } from './numberWords';
+import { asThousands, otherReadings } from './otherReadings';
 import { thingOf } from './things';
-import { asTime } from './times';
-import { textAt, type Tokens } from './tokens';
+import { hasAt, textAt, type Tokens } from './tokens';
 import { isPlural } from './wordClasses';
 import { wordSet } from './wordSet';
 
@@ -16,21 +17,13 @@ const LABELS = wordSet(`
   type code schedule sch class grade cat category phase stage model size circuit ckt bay merv`);
 
 /** A number with all that belongs to it, and the other ways that it could be meant. */
-export function readAmounts(tokens: Tokens, first: number): Readings | null {
-  const halves = readHalves(tokens, first);
-  const number = halves ?? readNumber(tokens, first);
+export function readAmounts(tokens: Tokens, from: number): Readings | null {
+  const halves = readHalves(tokens, from);
+  const number = halves ?? readNumber(tokens, from);
   if (!number) return null;
-  const whole = build(tokens, first, withEcho(tokens, number));
+  const whole = build(tokens, from, withEcho(tokens, number));
   const split = readSplit(tokens, whole, number);
-  const others = [
-    asTime(whole),
-    asThousands(whole),
-    asPair(tokens, whole),
-    asPieces(whole),
-    asGrouped(tokens, whole),
-    asYear(tokens, whole),
-  ].flatMap(other => (other ? [[other]] : []));
-  const pitch = /^(pitch|slope)$/.test(textAt(tokens, whole.next));
+  const pitch = hasAt(tokens, whole.to, 'pitch slope');
   if (
     split &&
     halves &&
@@ -42,36 +35,36 @@ export function readAmounts(tokens: Tokens, first: number): Readings | null {
     whole.parts[0] && whole.parts[0].value < 1000 && asThousands(whole);
   return thousands
     ? [[thousands], [whole]]
-    : [[whole], ...others, ...(split ? [split] : [])];
+    : [[whole], ...otherReadings(tokens, whole), ...(split ? [split] : [])];
 }
 
-function build(tokens: Tokens, first: number, number: Cardinal): Figure {
-  const part = measure(tokens, first, number);
-  const letter = tokens[number.next];
+function build(tokens: Tokens, from: number, number: Cardinal): Figure {
+  const part = measure(tokens, from, number);
+  const letter = tokens[number.to];
   const lettered = letter?.gap === 'none' && /^[a-rt-w]$/.test(letter.text);
   const figure = chain(tokens, part);
   if (isContactDetail(tokens, figure)) return { ...figure, tentative: true };
   if (figure.kind !== 'amount') return figure;
-  if (lettered && (!part.unit || isLabelled(tokens, first))) {
+  if (lettered && (!part.unit || isLabelled(tokens, from))) {
     return figureOf('label', [
-      { ...part, unit: part.unit ?? letter.text, next: number.next + 1 },
+      { ...part, unit: part.unit ?? letter.text, to: number.to + 1 },
     ]);
   }
-  if (!part.unit && isLabelled(tokens, first))
+  if (!part.unit && isLabelled(tokens, from))
     return { ...figure, kind: 'label' };
   return isDoubtful(tokens, figure) ? { ...figure, tentative: true } : figure;
 }
 
 /** "Unit 12", "#10", "No. 3", "R-13", "FD30". */
-function isLabelled(tokens: Tokens, first: number): boolean {
-  const before = tokens[first - 1];
-  if (!before || (before.text === 'flat' && textAt(tokens, first - 2) === 'a'))
+function isLabelled(tokens: Tokens, from: number): boolean {
+  const before = tokens[from - 1];
+  if (!before || (before.text === 'flat' && textAt(tokens, from - 2) === 'a'))
     return false;
   const attached =
     before.kind === 'word' &&
     before.text !== 'x' &&
-    tokens[first]?.gap !== 'space' &&
-    tokens[first]?.kind === 'digits';
+    tokens[from]?.gap !== 'space' &&
+    tokens[from]?.kind === 'digits';
   return (
     attached ||
     LABELS.has(before.text) ||
@@ -83,11 +76,9 @@ function isLabelled(tokens: Tokens, first: number): boolean {
 /** "Three (3)" says one number twice. */
 function withEcho(tokens: Tokens, number: Cardinal): Cardinal {
   const echo =
-    textAt(tokens, number.next) === '(' && readNumber(tokens, number.next + 1);
-  return echo &&
-    echo.value === number.value &&
-    textAt(tokens, echo.next) === ')'
-    ? { value: number.value, next: echo.next + 1 }
+    textAt(tokens, number.to) === '(' && readNumber(tokens, number.to + 1);
+  return echo && echo.value === number.value && textAt(tokens, echo.to) === ')'
+    ? { value: number.value, to: echo.to + 1 }
     : number;
 }
 
@@ -97,29 +88,27 @@ function readSplit(
   whole: Figure,
   number: Cardinal,
 ): Reading | null {
-  const { first } = whole;
-  if (number.next === first + 1) return null;
-  const word = textAt(tokens, first);
-  const longest = readCardinal(tokens, first);
+  const { from } = whole;
+  if (number.to === from + 1) return null;
+  const word = textAt(tokens, from);
+  const longest = readCardinal(tokens, from);
   const firstWord = TENS.get(word) ?? SMALL.get(word);
   const count =
-    longest && longest.next < number.next
+    longest && longest.to < number.to
       ? longest
-      : firstWord && { value: firstWord, next: first + 1 };
+      : firstWord && { value: firstWord, to: from + 1 };
   const rest =
-    count && (readHalves(tokens, count.next) ?? readNumber(tokens, count.next));
+    count && (readHalves(tokens, count.to) ?? readNumber(tokens, count.to));
   if (!count || !rest) return null;
   // "One twenty amp breaker" may become "a 20-amp breaker".
   const tentative =
     count.value === 1 &&
     rest.value >= 10 &&
     ((namesASize(tokens, whole) && thingOf(tokens, whole).length > 0) ||
-      /^(new|old|other|another|that|this|each)$/.test(
-        textAt(tokens, first - 1),
-      ));
+      hasAt(tokens, from - 1, 'new old other another that this each'));
   return [
-    { ...figureOf('amount', [{ ...count, unit: null, first }]), tentative },
-    build(tokens, count.next, rest),
+    { ...figureOf('amount', [{ ...count, unit: null, from }]), tentative },
+    build(tokens, count.to, rest),
   ];
 }
 
@@ -130,85 +119,6 @@ function namesASize(tokens: Tokens, whole: Figure): boolean {
     unit !== 'V' &&
     unit !== 'mm' &&
     unit !== 'mil' &&
-    !isPlural(textAt(tokens, whole.next - 1))
+    !isPlural(textAt(tokens, whole.to - 1))
   );
-}
-
-/** "10k" is ten thousand, and "3000K" a colour of light. */
-function asThousands(figure: Figure): Figure | null {
-  if (figure.parts.at(-1)?.unit !== 'K') return null;
-  return {
-    ...figure,
-    parts: figure.parts.map(part => ({
-      ...part,
-      value: part.value * 1000,
-      unit: null,
-    })),
-  };
-}
-
-/** "3/4" may be a date. */
-function asPair(tokens: Tokens, { first, next }: Figure): Figure | null {
-  if (next !== first + 3 || textAt(tokens, first + 1) !== '/') return null;
-  const [month, day] = [first, first + 2].map(at => ({
-    value: Number(textAt(tokens, at)),
-    unit: null,
-    first: at,
-    next: at + 1,
-  }));
-  return month && day && month.value <= 31 && day.value <= 31
-    ? figureOf('date', [month, day])
-    : null;
-}
-
-/** 6' 8" is said "six eight". */
-function asPieces(figure: Figure): Figure | null {
-  const parts = figure.parts.flatMap(
-    part => part.pieces?.filter(piece => piece.value > 0) ?? part,
-  );
-  return parts.length > figure.parts.length ? { ...figure, parts } : null;
-}
-
-/** "1.200 mm" has a thousands separator in much of the world. */
-function asGrouped(tokens: Tokens, figure: Figure): Figure | null {
-  if (
-    figure.parts.length > 1 ||
-    !/^[1-9]\d{0,2}\.\d{3}$/.test(textAt(tokens, figure.first))
-  )
-    return null;
-  return {
-    ...figure,
-    parts: figure.parts.map(part => ({ ...part, value: part.value * 1000 })),
-  };
-}
-
-/** "A '98", "the seventies", "built in sixty two". */
-function asYear(tokens: Tokens, figure: Figure): Figure | null {
-  const [part, second, year] = figure.parts;
-  if (
-    part &&
-    second &&
-    year &&
-    textAt(tokens, year.first - 1) === '/' &&
-    year.value < 100
-  ) {
-    return {
-      ...figure,
-      parts: [part, second, { ...year, value: year.value + 2000 }],
-    };
-  }
-  if (
-    !part ||
-    second ||
-    part.unit ||
-    part.value >= 100 ||
-    !/^('|the|in|from|since|a|early|late)$/.test(
-      textAt(tokens, figure.first - 1),
-    )
-  )
-    return null;
-  return {
-    ...figure,
-    parts: [{ ...part, value: part.value + (part.value < 20 ? 2000 : 1900) }],
-  };
 }

@@ -6,7 +6,7 @@ import { SOUNDALIKES } from './numberWords';
 import { readTime } from './times';
 import { textAt, type Tokens } from './tokens';
 import { dimensionOf } from './units';
-import { wordSet } from './wordSet';
+import { isOneOf, wordSet } from './wordSet';
 
 const RANGE_WORDS = wordSet('to through thru or till til until -');
 const MOST_SIDES = 4;
@@ -20,12 +20,12 @@ export function chain(tokens: Tokens, head: Part): Figure {
   ) {
     const side = readPart(
       tokens,
-      last.next + 1,
-      readSpokenSide(tokens, last.next + 1),
+      last.to + 1,
+      readSpokenSide(tokens, last.to + 1),
     );
     if (
       !side ||
-      (!last.unit && textAt(tokens, last.next) === 'x' && isCounted(side))
+      (!last.unit && textAt(tokens, last.to) === 'x' && isCounted(side))
     )
       break;
     sides.push(side);
@@ -35,7 +35,7 @@ export function chain(tokens: Tokens, head: Part): Figure {
 
   const conductors = readConductors(tokens, head);
   if (conductors) return figureOf('size', [head, conductors]);
-  const top = joinsRange(tokens, head) && readPart(tokens, head.next + 1, null);
+  const top = joinsRange(tokens, head) && readPart(tokens, head.to + 1, null);
   return top && (!head.unit || head.unit === top.unit)
     ? shareUnit(figureOf('range', [scaledLike(tokens, head, top), top]))
     : figureOf('amount', [head]);
@@ -44,20 +44,20 @@ export function chain(tokens: Tokens, head: Part): Figure {
 function joinsSides(tokens: Tokens, last: Part): boolean {
   // "3 hrs x 2 techs" is no size.
   if (dimensionOf(last.unit) === 'duration') return false;
-  const word = textAt(tokens, last.next);
+  const word = textAt(tokens, last.to);
   return (
     word === 'x' ||
     word === 'by' ||
     ((word === '/' || word === '*' || word === ':') &&
-      tokens[last.next + 1]?.gap === 'none')
+      tokens[last.to + 1]?.gap === 'none')
   );
 }
 
 function joinsRange(tokens: Tokens, head: Part): boolean {
-  const word = textAt(tokens, head.next);
-  if (word === 'and') return textAt(tokens, head.first - 1) === 'between';
-  if (word === '-' && tokens[head.next]?.gap === 'space') {
-    return head.value < Number(textAt(tokens, head.next + 1));
+  const word = textAt(tokens, head.to);
+  if (word === 'and') return textAt(tokens, head.from - 1) === 'between';
+  if (word === '-' && tokens[head.to]?.gap === 'space') {
+    return head.value < Number(textAt(tokens, head.to + 1));
   }
   return RANGE_WORDS.has(word);
 }
@@ -76,22 +76,22 @@ function readSpokenSide(tokens: Tokens, at: number): Cardinal | null {
   const word = textAt(tokens, at);
   const value = SOUNDALIKES.get(word);
   return value && textAt(tokens, at - 1) === 'by'
-    ? { value, next: at + 1 }
+    ? { value, to: at + 1 }
     : null;
 }
 
 /** The second half of a cable's name: "twelve two", "14-3", "four aught". */
 function readConductors(tokens: Tokens, gauge: Part): Part | null {
   if (
-    /^[ao]ught$/.test(textAt(tokens, gauge.next)) &&
-    textAt(tokens, gauge.next + 1) !== 'to'
+    /^[ao]ught$/.test(textAt(tokens, gauge.to)) &&
+    textAt(tokens, gauge.to + 1) !== 'to'
   )
-    return { value: 0, unit: null, first: gauge.next, next: gauge.next + 1 };
+    return { value: 0, unit: null, from: gauge.to, to: gauge.to + 1 };
   if (gauge.unit || ![6, 8, 10, 12, 14, 16, 18].includes(gauge.value))
     return null;
-  const at = textAt(tokens, gauge.next) === '-' ? gauge.next + 1 : gauge.next;
+  const at = textAt(tokens, gauge.to) === '-' ? gauge.to + 1 : gauge.to;
   const part = readPart(tokens, at, null);
-  const sameStyle = tokens[at]?.kind === tokens[gauge.first]?.kind;
+  const sameStyle = tokens[at]?.kind === tokens[gauge.from]?.kind;
   return part &&
     sameStyle &&
     !part.unit &&
@@ -112,7 +112,7 @@ function shareUnit(figure: Figure): Figure {
 
 /** "Seven to eight hundred" starts at 700. */
 function scaledLike(tokens: Tokens, bottom: Part, top: Part): Part {
-  const words = tokens.slice(top.first, top.next).map(token => token.text);
+  const words = tokens.slice(top.from, top.to).map(token => token.text);
   const scale = words.includes('thousand')
     ? 1000
     : words.includes('hundred')
@@ -124,8 +124,5 @@ function scaledLike(tokens: Tokens, bottom: Part, top: Part): Part {
 }
 
 /** The 4 of "4 x 20A" or "4 x 25kg" is a count. */
-function isCounted({ unit }: Part): boolean {
-  return ['rating', 'weight', 'volume', 'pack'].includes(
-    dimensionOf(unit) ?? '',
-  );
-}
+const isCounted = ({ unit }: Part): boolean =>
+  isOneOf(dimensionOf(unit), 'rating weight volume pack');

@@ -56,12 +56,12 @@ function slipBefore(
   if (!cue) return undefined;
   const alike = earlier.find(
     left =>
-      right.first - left.next < FARTHEST_SLIP && resembles(tokens, left, right),
+      right.from - left.to < FARTHEST_SLIP && resembles(tokens, left, right),
   );
   const brokenOff =
     !unitOf(previous) &&
     previous.kind === right.kind &&
-    onlyFiller(tokens, previous.next, previous.next + 1) &&
+    onlyFiller(tokens, previous.to, previous.to + 1) &&
     Number.isInteger(previous.parts[0]?.value);
   let slip = alike;
   if (cue !== 'loose') slip = brokenOff ? previous : (alike ?? previous);
@@ -85,52 +85,50 @@ function cueBetween(
   left: Figure,
   right: Figure,
 ): 'sure' | 'tight' | 'loose' | null {
-  const last = Math.min(right.first, left.next + FARTHEST_BEFORE + 1);
+  const last = Math.min(right.from, left.to + FARTHEST_BEFORE + 1);
   let found: 'loose' | null = null;
-  for (let at = left.next; at < last; at++) {
+  for (let at = left.to; at < last; at++) {
     const cue = CUES.at(tokens, at);
-    if (!cue || tokens[at]?.dotted || right.first - cue.next > FARTHEST_AFTER)
+    if (!cue || tokens[at]?.dotted || right.from - cue.to > FARTHEST_AFTER)
       continue;
     const restarts =
-      onlyFiller(tokens, left.next, at) &&
-      textAt(tokens, right.first - 1) === textAt(tokens, left.first - 1) &&
-      right.first - cue.next <= 4;
+      onlyFiller(tokens, left.to, at) &&
+      textAt(tokens, right.from - 1) === textAt(tokens, left.from - 1) &&
+      right.from - cue.to <= 4;
     if (cue.tag === 'sure') return 'sure';
     if (restarts) return 'tight';
-    const leadsStraightOn = onlyFiller(tokens, cue.next, right.first);
+    const leadsStraightOn = onlyFiller(tokens, cue.to, right.from);
     if (
       leadsStraightOn &&
-      (onlyFiller(tokens, left.next, at) || textAt(tokens, at) === 'sorry') &&
+      (onlyFiller(tokens, left.to, at) || textAt(tokens, at) === 'sorry') &&
       sameMeasure(left, right)
     )
       return 'tight';
     if (
       (leadsStraightOn && textAt(tokens, at) !== 'call') ||
       textAt(tokens, at) === 'sorry' ||
-      textAt(tokens, right.first - 1) === textAt(tokens, left.first - 1)
+      textAt(tokens, right.from - 1) === textAt(tokens, left.from - 1)
     )
       found = 'loose';
   }
   return found;
 }
 
-function onlyFiller(tokens: Tokens, first: number, next: number): boolean {
-  return tokens
-    .slice(first, next)
+const onlyFiller = (tokens: Tokens, from: number, to: number): boolean =>
+  tokens
+    .slice(from, to)
     .every(
       (token, offset) =>
         token.kind === 'mark' ||
         FILLER.test(token.text) ||
-        CUES.at(tokens, first + offset),
+        CUES.at(tokens, from + offset),
     );
-}
 
 const unitOf = (figure: Figure): string | null =>
   figure.parts.at(-1)?.unit ?? null;
 
-function sameMeasure(left: Figure, right: Figure): boolean {
-  return !unitOf(left) || !unitOf(right) || unitOf(left) === unitOf(right);
-}
+const sameMeasure = (left: Figure, right: Figure): boolean =>
+  !unitOf(left) || !unitOf(right) || unitOf(left) === unitOf(right);
 
 function resembles(tokens: Tokens, left: Figure, right: Figure): boolean {
   if (
@@ -148,12 +146,9 @@ function resembles(tokens: Tokens, left: Figure, right: Figure): boolean {
   );
 }
 
-function sameValues(left: Figure, right: Figure): boolean {
-  return (
-    sameMeasure(left, right) &&
-    left.parts.every((part, index) => part.value === right.parts[index]?.value)
-  );
-}
+const sameValues = (left: Figure, right: Figure): boolean =>
+  sameMeasure(left, right) &&
+  left.parts.every((part, index) => part.value === right.parts[index]?.value);
 
 /** A slip is seldom far from what was meant. */
 function comparable(left: Figure, right: Figure): boolean {

@@ -1,4 +1,4 @@
-import type { Run } from './tokens';
+import { covering, type Run } from './tokens';
 
 export type QuantityKind =
   | 'amount'
@@ -39,12 +39,6 @@ export type Reading = Figure[];
 export type Readings = [Reading, ...Reading[]];
 
 export function figureOf(kind: QuantityKind, parts: [Part, ...Part[]]): Figure {
-  return {
-    kind,
-    parts,
-    first: Math.min(...parts.map(part => part.first)),
-    next: Math.max(...parts.map(part => part.next)),
-    tentative: false,
-    retracted: false,
-  };
+  const { from, to } = covering(parts);
+  return { kind, parts, from, to, tentative: false, retracted: false };
 }

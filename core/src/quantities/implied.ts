@@ -1,23 +1,19 @@
 import { chain } from './chains';
 import { figureOf, type Figure } from './figure';
-import {
-  isArticle,
-  NAMED_AFTER_A_FRACTION,
-  readAddedFraction,
-} from './fractions';
+import { NAMED_AFTER_A_FRACTION, readAddedFraction } from './fractions';
 import { measure, readLoneUnit } from './measures';
 import { DENOMINATORS, IMPLIED_NUMBERS, SOUNDALIKES } from './numberWords';
 import { phraseTable } from './phrases';
-import { textAt, type Tokens } from './tokens';
+import { hasAt, isArticle, textAt, type Tokens } from './tokens';
 import { dimensionOf } from './units';
 import { isContentWord, isPlural } from './wordClasses';
-import { wordSet } from './wordSet';
+import { isOneOf, wordSet } from './wordSet';
 
 // After these words "to" and "for" make no sense as themselves.
 const EXPECTS_A_NUMBER = wordSet(`
-  about around like roughly maybe another take takes took add adding need needs want wants
-  install replace swap hang use used the those these all with of at in on for to plus only
-  just theres found got thats its figure probably least than`);
+  about around like roughly maybe another take+ took add adding need+ want+ install replace swap
+  hang use used the those these all with of at in on for to plus only just theres found got thats
+  its figure probably least than`);
 const VERBS = wordSet(`
   replace install add move remove swap put run fix cut pull paint patch set hang change open clean
   match make keep take bring dig pour build frame repair rent use tear redo seal cover check finish`);
@@ -34,31 +30,31 @@ const IMPLIED_PARTS = {
 const QUALIFIERS = wordSet('more new extra additional');
 
 /** A number that dictation wrote as another word: "add for outlets", "to by for". */
-export function readSoundalike(tokens: Tokens, first: number): Figure | null {
-  const word = textAt(tokens, first);
+export function readSoundalike(tokens: Tokens, from: number): Figure | null {
+  const word = textAt(tokens, from);
   const value = SOUNDALIKES.get(word);
   if (
     !value ||
-    VERBS.has(textAt(tokens, first + 1)) ||
-    readLoneUnit(tokens, first + 1)
+    VERBS.has(textAt(tokens, from + 1)) ||
+    readLoneUnit(tokens, from + 1)
   )
     return null;
   const added =
-    textAt(tokens, first + 1) === 'and'
-      ? readAddedFraction(tokens, first + 1)
+    textAt(tokens, from + 1) === 'and'
+      ? readAddedFraction(tokens, from + 1)
       : null;
-  const part = measure(tokens, first, {
+  const part = measure(tokens, from, {
     value: value + (added?.value ?? 0),
-    next: added?.next ?? first + 1,
+    to: added?.to ?? from + 1,
   });
-  const size = textAt(tokens, part.next) === 'by' && chain(tokens, part);
+  const size = textAt(tokens, part.to) === 'by' && chain(tokens, part);
   if (size && size.kind === 'size') return size;
 
   const figure = figureOf('amount', [part]);
-  const expected = EXPECTS_A_NUMBER.has(textAt(tokens, first - 1));
+  const expected = EXPECTS_A_NUMBER.has(textAt(tokens, from - 1));
   const noun = textAt(
     tokens,
-    first + (QUALIFIERS.has(textAt(tokens, first + 1)) ? 2 : 1),
+    from + (QUALIFIERS.has(textAt(tokens, from + 1)) ? 2 : 1),
   );
   // "Leaking for days" and "switch to sheets" are plain English, but "to hours" is not.
   const plainEnglish =
@@ -66,7 +62,7 @@ export function readSoundalike(tokens: Tokens, first: number): Figure | null {
     (word === 'for' && dimensionOf(part.unit) === 'duration');
   const measured =
     part.unit !== null &&
-    (isPlural(noun) || /^(inch|foot|gallon|ton|hour)$/.test(noun));
+    (isPlural(noun) || isOneOf(noun, 'inch foot gallon ton hour'));
   if (
     added ||
     (measured && !plainEnglish) ||
@@ -74,31 +70,37 @@ export function readSoundalike(tokens: Tokens, first: number): Figure | null {
   )
     return figure;
   const mayCount =
-    isContentWord(tokens, first + 1) ||
-    tokens[first + 1]?.kind === 'digits' ||
-    /^(of|in|on|for|at|by|more|per)$/.test(textAt(tokens, first + 1)) ||
+    isContentWord(tokens, from + 1) ||
+    tokens[from + 1]?.kind === 'digits' ||
+    hasAt(tokens, from + 1, 'of in on for at by more per') ||
     expected;
   return mayCount ? { ...figure, tentative: true } : null;
 }
 
 /** A number that a word only implies: "both", "a bag", "quarter turn". */
-export function readImplied(tokens: Tokens, first: number): Figure | null {
-  const word = textAt(tokens, first);
-  const phrase = IMPLIED_PHRASES.at(tokens, first);
+export function readImplied(tokens: Tokens, from: number): Figure | null {
+  const word = textAt(tokens, from);
+  const phrase = IMPLIED_PHRASES.at(tokens, from);
   if (phrase)
     return {
       ...figureOf(phrase.tag === 'second' ? 'ordinal' : 'amount', [
-        { ...IMPLIED_PARTS[phrase.tag], first, next: phrase.next },
+        { ...IMPLIED_PARTS[phrase.tag], from, to: phrase.to },
       ]),
       tentative: true,
     };
   const one = isArticle(word) || word === 'another';
   const named =
-    NAMED_AFTER_A_FRACTION.at(tokens, first) && DENOMINATORS.get(word);
+    NAMED_AFTER_A_FRACTION.at(tokens, from) && DENOMINATORS.get(word);
   const value = one ? 1 : named ? 1 / named : IMPLIED_NUMBERS.get(word);
   if (!value) return null;
-  const part = measure(tokens, first, { value, next: first + 1 });
+  const part = measure(tokens, from, { value, to: from + 1 });
   return one && !part.unit
     ? null
     : { ...figureOf('amount', [part]), tentative: true };
 }
+
+export const IMPLIED_OPENERS = [
+  ...IMPLIED_PHRASES.openers,
+  ...SOUNDALIKES.keys(),
+  ...IMPLIED_NUMBERS.keys(),
+];

@@ -29,10 +29,10 @@ export function readQuantities(text: string): Quantity[] {
         unit: price ? null : (figure.parts.at(-1)?.unit ?? null),
         retracted: figure.retracted === true,
         ...spanOf(tokens, {
-          first: figure.first,
-          next: Math.min(
-            price?.next ?? figure.next,
-            all[index + 1]?.first ?? Infinity,
+          from: figure.from,
+          to: Math.min(
+            price?.to ?? figure.to,
+            all[index + 1]?.from ?? Infinity,
           ),
         }),
       };

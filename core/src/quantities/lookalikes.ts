@@ -1,9 +1,9 @@
 import { isOh, readBelowHundred, readCardinal } from './cardinals';
 import type { Figure } from './figure';
 import { phraseList } from './phrases';
-import { textAt, type Tokens } from './tokens';
+import { hasAt, textAt, type Tokens } from './tokens';
 import { readUnit } from './units';
-import { endsSentence, isContentWord, isPlural } from './wordClasses';
+import { endsSentence, isContentWord } from './wordClasses';
 import { wordSet } from './wordSet';
 
 const IDIOMS = phraseList(`
@@ -11,7 +11,7 @@ const IDIOMS = phraseList(`
   one and the same,
  one look|glance|reason|word|idea|problem|catch|issue|question|option|bit|heck|hell|time|point|way|good|whiff|touch|poke|tug|snag|note|quick|too|wrinkle|surprise,
  one of those things|days|jobs, at one point, in one go|piece|shot,
-  all in one, day|square one, one at a time, second thought|thoughts|guess|opinion|hand,
+  all in one, day|square one, one at a time, second thought+|guess|opinion|hand,
   third party|parties, first thing|off|aid, first of all, at first, twenty four seven,
   24 / 7, fifty fifty, two cents worth, my two cents, two birds, one stone, six of one,
   a million times|things|pieces, like a million, what a day|week, a day|week from hell, not an inch, half the guys|crew|morning|night,
@@ -43,24 +43,23 @@ export function skipLookalike(tokens: Tokens, at: number): number | null {
   const idiom = label ? null : IDIOMS.at(tokens, at);
   const decimal =
     idiom &&
-    textAt(tokens, idiom.next - 1) === 'point' &&
-    (isOh(tokens, idiom.next) || readBelowHundred(tokens, idiom.next));
+    textAt(tokens, idiom.to - 1) === 'point' &&
+    (isOh(tokens, idiom.to) || readBelowHundred(tokens, idiom.to));
   // "In one" is an idiom, and "in one hour" is not.
   const runsOn =
     idiom &&
-    textAt(tokens, idiom.next - 1) === 'one' &&
-    isContentWord(tokens, idiom.next) &&
-    (readUnit(tokens, idiom.next) ||
-      readCardinal(tokens, idiom.next - 1)?.next !== idiom.next);
-  return idiom && !decimal && !runsOn ? idiom.next : null;
+    textAt(tokens, idiom.to - 1) === 'one' &&
+    isContentWord(tokens, idiom.to) &&
+    (readUnit(tokens, idiom.to) ||
+      readCardinal(tokens, idiom.to - 1)?.to !== idiom.to);
+  return idiom && !decimal && !runsOn ? idiom.to : null;
 }
 
 /** The tokens that number a list: "1." or "(1)", then "2." and so on. */
 export function listNumbers(tokens: Tokens): Set<number> {
   const lists: number[][] = [];
   tokens.forEach((token, at) => {
-    if (token.kind !== 'digits' || !['.', ')'].includes(textAt(tokens, at + 1)))
-      return;
+    if (token.kind !== 'digits' || !hasAt(tokens, at + 1, '. )')) return;
     if (endsSentence(textAt(tokens, at + 2))) return;
     const before = textAt(
       tokens,
@@ -78,7 +77,7 @@ export function listNumbers(tokens: Tokens): Set<number> {
   return new Set(
     lists
       .filter(
-        ([first = 0, second]) => second || textAt(tokens, first - 1) !== '(',
+        ([from = 0, second]) => second || textAt(tokens, from - 1) !== '(',
       )
       .flat(),
   );
@@ -86,45 +85,43 @@ export function listNumbers(tokens: Tokens): Set<number> {
 
 /** "The one by the door", "call first", "half rotted": they may not count anything. */
 export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
-  const { first, next } = figure;
+  const { from, to } = figure;
   // A first guess that the note goes on to better: "I counted four, then found another".
   if (
-    GUESSED.before(tokens, first) &&
+    GUESSED.before(tokens, from) &&
     !figure.parts[0]?.unit &&
-    !isContentWord(tokens, next)
+    !isContentWord(tokens, to)
   )
     return true;
   if (
-    textAt(tokens, next) === 'times' &&
-    /^(like|me|him|her|them|mind)$/.test(textAt(tokens, first - 1))
+    textAt(tokens, to) === 'times' &&
+    hasAt(tokens, from - 1, 'like me him her them mind')
   )
     return true;
   if (
     figure.kind === 'ordinal' &&
-    /^(we|i|trip|visit)$/.test(textAt(tokens, next)) &&
+    hasAt(tokens, to, 'we i trip visit') &&
     (figure.parts[0]?.value ?? 0) <= 2
   )
     return true;
-  if (next > first + 1) return false;
-  const after = textAt(tokens, next);
-  switch (textAt(tokens, first)) {
+  if (to > from + 1) return false;
+  const after = textAt(tokens, to);
+  switch (textAt(tokens, from)) {
     case 'one':
       return (
-        POINTS_AT_ONE.has(textAt(tokens, first - 1)) ||
+        POINTS_AT_ONE.has(textAt(tokens, from - 1)) ||
         after === 'of' ||
-        (!isContentWord(tokens, next) && standsForANoun(tokens, first))
+        (!isContentWord(tokens, to) && standsForANoun(tokens, from))
       );
     case 'first':
       return (
         !ORDERED.has(after) &&
-        !(CALENDAR_LEADS.before(tokens, first) && !isContentWord(tokens, next))
+        !(CALENDAR_LEADS.before(tokens, from) && !isContentWord(tokens, to))
       );
     case 'second':
-      return (
-        !isContentWord(tokens, next) && textAt(tokens, first - 1) !== 'the'
-      );
+      return !isContentWord(tokens, to) && textAt(tokens, from - 1) !== 'the';
     case 'zero':
-      return isContentWord(tokens, next);
+      return isContentWord(tokens, to);
     case 'half':
       return HALF_DONE.test(after);
     default:
@@ -142,28 +139,4 @@ function standsForANoun(tokens: Tokens, one: number): boolean {
   return false;
 }
 
-const STREETS = wordSet(
-  'street st avenue ave road rd lane ln boulevard blvd court crescent terrace',
-);
-const DIALLED = phraseList(
-  'gate|door|alarm|lockbox|garage|entry|box code|combo|pin, code|combo|cell|phone is, lockbox|combo|cell|phone|mobile',
-);
-
-/** A street number, a phone number or a gate code, which a draft does well to leave out. */
-export function isContactDetail(tokens: Tokens, figure: Figure): boolean {
-  const { first, next, parts } = figure;
-  if (parts.some(part => part.unit)) return false;
-  const street =
-    isContentWord(tokens, next) &&
-    !isPlural(textAt(tokens, next)) &&
-    STREETS.has(textAt(tokens, next + 1));
-  if (street || (parts[0]?.value ?? 0) < 100) return street;
-  const around = tokens
-    .slice(Math.max(0, first - 2), first + 5)
-    .map(token => token.text)
-    .join(' ');
-  return (
-    DIALLED.before(tokens, first) !== null ||
-    /\b\d{3} - (?!\d\d00)\d{4}\b/.test(around)
-  );
-}
+export const LOOKALIKE_OPENERS = IDIOMS.openers;

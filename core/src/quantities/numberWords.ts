@@ -1,10 +1,10 @@
-import { numbered } from './wordSet';
+import { numbered, wordList } from './wordSet';
 
 export const SMALL = new Map(
   numbered(
-    `zero|nought|naught one two|twos three|threes four|fours five|fives six|sixes
-     seven|sevens eight|eights nine ten|tens eleven twelve|twelves thirteen fourteen|fourteens
-     fifteen|fifteens sixteen|sixteens seventeen eighteen nineteen`,
+    `zero|nought|naught one two+ three+ four+ five+ six+
+     seven+ eight+ nine ten+ eleven twelve+ thirteen fourteen+
+     fifteen+ sixteen+ seventeen eighteen nineteen`,
     0,
   ),
 );
@@ -38,11 +38,11 @@ export const ORDINALS = new Map([
 
 export const DENOMINATORS = new Map([
   ...numbered(
-    `half|halves third|thirds quarter|quarters|fourth|fourths fifth|fifths sixth|sixths
-     seventh|sevenths eighth|eighths|eights ninth|ninths tenth|tenths`,
+    `half|halves third+ quarter+|fourth+ fifth+ sixth+
+     seventh+ eighth+|eights ninth+ tenth+`,
     2,
   ),
-  ...numbered('sixteenth|sixteenths', 16),
+  ...numbered('sixteenth+', 16),
 ]);
 
 /** What dictation writes in place of a number. */
@@ -62,3 +62,12 @@ export const IMPLIED_NUMBERS = new Map(
     1,
   ),
 );
+
+export const NUMBER_WORDS = new Set([
+  ...[SMALL, TENS, SCALES, ORDINALS, DENOMINATORS].flatMap(table => [
+    ...table.keys(),
+  ]),
+  ...wordList(
+    'hundred point dozen couple pair noon midday midnight fiver tenner grand buck dollar',
+  ),
+]);

@@ -1,19 +1,22 @@
 import { textAt, type Run, type Tokens } from './tokens';
-import { wordList } from './wordSet';
+import { wordSet } from './wordSet';
 
 export interface PhraseMatch<Tag> extends Run {
   tag: Tag;
 }
 
 export interface Phrases<Tag> {
+  /** The words that a phrase may start with. */
+  openers: string[];
   /** The longest phrase that starts at this token. */
-  at(tokens: Tokens, first: number): PhraseMatch<Tag> | null;
+  at(tokens: Tokens, from: number): PhraseMatch<Tag> | null;
   /** The longest phrase that ends just before this token. */
-  before(tokens: Tokens, next: number): PhraseMatch<Tag> | null;
+  before(tokens: Tokens, to: number): PhraseMatch<Tag> | null;
 }
 
 interface Slot {
-  words: string[];
+  /** Null for any word. */
+  words: ReadonlySet<string> | null;
   optional: boolean;
 }
 
@@ -33,27 +36,27 @@ export function phraseTable<Tag extends string>(
   const patterns = (Object.keys(table) as Tag[]).flatMap(tag =>
     table[tag]
       .split(',')
-      .map(phrase => ({ tag, slots: wordList(phrase).map(toSlot) })),
+      .map(phrase => ({ tag, slots: phrase.trim().split(/\s+/).map(toSlot) })),
   );
   const forward = byFirstWord(patterns);
   const backward = byFirstWord(
     patterns.map(({ tag, slots }) => ({ tag, slots: [...slots].reverse() })),
   );
   return {
-    at(tokens, first) {
-      const found = longest(forward, tokens, first, 1);
-      return found && { tag: found.tag, first, next: first + found.length };
+    openers: [...forward.keys()],
+    at(tokens, from) {
+      const found = longest(forward, tokens, from, 1);
+      return found && { tag: found.tag, from, to: from + found.length };
     },
-    before(tokens, next) {
-      const found = longest(backward, tokens, next - 1, -1);
-      return found && { tag: found.tag, first: next - found.length, next };
+    before(tokens, to) {
+      const found = longest(backward, tokens, to - 1, -1);
+      return found && { tag: found.tag, from: to - found.length, to };
     },
   };
 }
 
-export function phraseList(phrases: string): Phrases<'phrase'> {
-  return phraseTable({ phrase: phrases });
-}
+export const phraseList = (phrases: string): Phrases<'phrase'> =>
+  phraseTable({ phrase: phrases });
 
 /** Every phrase of the table in the text, left to right, without overlaps. */
 export function findPhrases<Tag>(
@@ -64,7 +67,7 @@ export function findPhrases<Tag>(
   for (let at = 0; at < tokens.length;) {
     const match = table.at(tokens, at);
     if (match) found.push(match);
-    at = match?.next ?? at + 1;
+    at = match?.to ?? at + 1;
   }
   return found;
 }
@@ -72,7 +75,9 @@ export function findPhrases<Tag>(
 function toSlot(written: string): Slot {
   const optional = written.endsWith('?');
   return {
-    words: (optional ? written.slice(0, -1) : written).split('|'),
+    words: written.startsWith('*')
+      ? null
+      : wordSet(optional ? written.slice(0, -1) : written),
     optional,
   };
 }
@@ -92,14 +97,14 @@ function byFirstWord<Tag>(
 function longest<Tag>(
   index: Map<string, Pattern<Tag>[]>,
   tokens: Tokens,
-  from: number,
+  origin: number,
   step: 1 | -1,
 ): { tag: Tag; length: number } | null {
-  const candidates = index.get(textAt(tokens, from));
+  const candidates = index.get(textAt(tokens, origin));
   if (!candidates) return null;
   let best = null;
   for (const { tag, slots } of candidates) {
-    const length = matchedLength(slots, 1, tokens, from + step, step) + 1;
+    const length = matchedLength(slots, 1, tokens, origin + step, step) + 1;
     if (length > (best?.length ?? 0)) best = { tag, length };
   }
   return best;
@@ -117,9 +122,7 @@ function matchedLength(
   if (!slot) return 0;
   const text = textAt(tokens, at);
   const fits =
-    slot.words[0] === '*'
-      ? text !== '' && tokens[at]?.kind !== 'mark'
-      : slot.words.includes(text);
+    slot.words?.has(text) ?? (text !== '' && tokens[at]?.kind !== 'mark');
   const taken = fits
     ? 1 + matchedLength(slots, index + 1, tokens, at + step, step)
     : -Infinity;

@@ -8,26 +8,26 @@ import { wordSet } from './wordSet';
  */ export type Certainty = 'plain' | 'likely' | 'possible' | 'unexplained';
 
 export const BEFORE_A_PRICE = phraseTable({
-  plain: `price|priced|prices|pricing|cost|costs|costing|charge|charged|charges|charging|fee|fees,
-    upcharge|surcharge|chargeback|backcharge|deposit|bill|billed|billing|invoiced|credit|credited|discount|refund,
-    pay|pays|paid|paying|payment|owe|owes|budget|allowance|subtotal|sum|amount|markup|deductible,
+  plain: `price~|cost~|charge~|fee+,
+    upcharge|surcharge|chargeback|backcharge|deposit|bill~|invoiced|credit|credited|discount|refund,
+    pay~|paid|payment|owe+|budget|allowance|subtotal|sum|amount|markup|deductible,
     hourly|labor|labour|day|daily|flat|overtime|standard|agreed|emergency|my|our|usual|weekend rate`,
-  likely: `told|tell|quoted|quote|quoting|ballpark|ballparked|agreed|offered|shook|settled,
-    run|runs her|him|them|you, do|did it|that|them|both|this|those for, the lot for, a flat, an even,
-    good|fine|ok|okay|happy|cool with|w, gave her|him|them, hour|hours|hr|hrs|h at|@`,
-  possible: `said|say|says|bid|estimate|estimated|total|totals|totaling|totalling|figure|figured|thinking|reckon|rate,
-    extra|another|additional|labor|labour|parts|part|materials|rental|rentals|hire|permit|callout|adder,
+  likely: `told|tell|quote~|ballpark|ballparked|agreed|offered|shook|settled,
+    run+ her|him|them|you, do|did it|that|them|both|this|those for, the lot for, a flat, an even,
+    good|fine|ok|okay|happy|cool with|w, gave her|him|them, hour+|hr+|h at|@`,
+  possible: `said|say+|bid|estimate|estimated|total~|totalling|figure|figured|thinking|reckon|rate,
+    extra|another|additional|labor|labour|part+|materials|rental+|hire|permit|callout|adder,
     call it, looking at, labor|labour|total|it goes up|down by, labor|labour|total increases|decreases|rises by,
- comes|come|came to, works|work out, run|runs about|around,
-    itll|thatll|will|gonna|would|should be, thats|add|adds|knock|knocked|knocking|deduct|@`,
+ come+|came to, work+ out, run+ about|around,
+    itll|thatll|will|gonna|would|should be, thats|add+|knock~|deduct|@`,
 });
 
 export const AFTER_A_PRICE = phraseTable({
-  plain: `plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|materials|material,
+  plain: `plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|material+,
     flat rate|fee|price|charge, hourly rate, over|above|under|to the? contract|allowance|budget|bid|quote|estimate,
  cash|deposit|fee|surcharge|upcharge|credit|discount|markup,
     trip|service|callout|diagnostic|disposal|dump|delivery|permit|rush charge|fee,
-    call out charge|fee, for|in parts|materials|material|labor|labour, up front, out the door`,
+    call out charge|fee, for|in parts|material+|labor|labour, up front, out the door`,
   likely:
     'rate|even|flat|installed|fitted|delivered|labor|labour, all in|up, a pop, supplied and fitted, supply and fit|install',
   possible:
@@ -37,10 +37,10 @@ export const AFTER_A_PRICE = phraseTable({
 /** Words that may stand between a cue and its price. */
 export const LINKS = wordSet(`
   her him them em it you the a an of at is was be will would to on for about around roughly like
-  approximately approx maybe probably just only another extra additional us me its thats itd
-  by up not exceed goes increase increases increased : = ~ customer owner client`);
+  approximately approx maybe probably just only another extra additional us me its thats itd by up
+  not exceed goes increase~ : = ~ customer owner client`);
 
 /** After these a bare number is a place, a size or a reading. */
 export const NEVER_BEFORE_A_PRICE = wordSet(`
-  in to from at the a an on by over under than of since not reads read reading measured measures
-  showing shows hit hits pulling drawing was`);
+  in to from at the a an on by over under than of since not read~ measured measures showing shows
+  hit+ pulling drawing was`);

@@ -9,19 +9,19 @@ import {
   type Certainty,
 } from './priceWords';
 import { thingOf } from './things';
-import { textAt, type Tokens } from './tokens';
+import { hasAt, textAt, type Tokens } from './tokens';
 import { dimensionOf, readUnitName } from './units';
 import { endsSentence, isContentWord, isPlural } from './wordClasses';
-import { wordSet } from './wordSet';
+import { isOneOf, wordSet } from './wordSet';
 
 export interface PriceSense {
   certainty: Certainty;
   /** The token after the price, with its "an hour". */
-  next: number;
+  to: number;
 }
 
 interface Rate {
-  next: number;
+  to: number;
   /** Null for a rate by the thing, as in "40 a door". */
   unit: string | null;
 }
@@ -37,21 +37,19 @@ const SMALLEST = { price: 5, spokenPrice: 10, unaidedRate: 15, unaidedSum: 40 };
 
 /** Whether a figure is money, going by the words around it. */
 export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
-  if (figure.tentative || !['amount', 'range', 'price'].includes(figure.kind))
+  if (figure.tentative || !isOneOf(figure.kind, 'amount range price'))
     return null;
   const unit = figure.parts.at(-1)?.unit;
   if (unit && unit !== MONEY && unit !== '%' && !isPounds(tokens, figure))
     return null;
-  const rate = readRate(tokens, figure.next);
+  const rate = readRate(tokens, figure.to);
   const certainty = certaintyOf(tokens, figure, rate);
   // A correction is the same sort of thing as what it corrects.
   const inherited =
     figure.corrects && certainty !== 'plain' && certainty !== 'likely'
       ? priceSense(tokens, figure.corrects)?.certainty
       : certainty;
-  return inherited
-    ? { certainty: inherited, next: rate?.next ?? figure.next }
-    : null;
+  return inherited ? { certainty: inherited, to: rate?.to ?? figure.to } : null;
 }
 
 function certaintyOf(
@@ -69,13 +67,13 @@ function certaintyOf(
 
 function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
   const money = [
-    AFTER_A_PRICE.at(tokens, figure.next)?.tag,
+    AFTER_A_PRICE.at(tokens, figure.to)?.tag,
     cueBefore(tokens, figure),
   ].includes('plain');
   return money
     ? 'plain'
-    : /^(off|down|upfront)$/.test(textAt(tokens, figure.next)) ||
-        textAt(tokens, figure.first - 1) === 'plus'
+    : hasAt(tokens, figure.to, 'off down upfront') ||
+        textAt(tokens, figure.from - 1) === 'plus'
       ? 'likely'
       : null;
 }
@@ -91,13 +89,13 @@ function rateCertainty(
   const large = valueOf(figure) >= SMALLEST.unaidedRate;
   const byTimeOrSize =
     dimensionOf(unit) === 'duration' ||
-    (!pounds && !['pack', 'layer'].includes(dimensionOf(unit) ?? ''));
+    (!pounds && !isOneOf(dimensionOf(unit), 'pack layer'));
   if (before === 'plain' || hasCents(tokens, figure) || (byTimeOrSize && large))
     return 'plain';
   const saidLikeMoney =
     before ||
-    /^(more|extra)$/.test(textAt(tokens, figure.next)) ||
-    (large && textAt(tokens, figure.next) !== 'per');
+    hasAt(tokens, figure.to, 'more extra') ||
+    (large && textAt(tokens, figure.to) !== 'per');
   return saidLikeMoney && !pounds ? 'likely' : 'possible';
 }
 
@@ -108,17 +106,17 @@ function sumCertainty(
 ): Certainty | null {
   const value = valueOf(figure);
   const before = cueBefore(tokens, figure);
-  const after = AFTER_A_PRICE.at(tokens, figure.next)?.tag;
+  const after = AFTER_A_PRICE.at(tokens, figure.to)?.tag;
   if (after === 'plain' && value >= SMALLEST.spokenPrice) return 'plain';
   if (countsThings(tokens, figure)) return null;
 
   const [lead, last] = [
-    textAt(tokens, figure.first - 1),
-    textAt(tokens, figure.next - 1),
+    textAt(tokens, figure.from - 1),
+    textAt(tokens, figure.to - 1),
   ];
   const [cents, pounds] = [hasCents(tokens, figure), isPounds(tokens, figure)];
   const large = value >= SMALLEST.unaidedSum;
-  const bare = after !== undefined || !isContentWord(tokens, figure.next);
+  const bare = after !== undefined || !isContentWord(tokens, figure.to);
   if (before === 'plain' && value >= SMALLEST.price)
     return bare && (large || !pounds) ? 'plain' : 'possible';
   // Up to 24.00 it may be a time.
@@ -129,14 +127,14 @@ function sumCertainty(
     value < SMALLEST.spokenPrice &&
     !cents &&
     !(value > 1 && last === 'quarter');
-  if (small || /^(a|an|the)$/.test(lead)) return null;
+  if (small || isOneOf(lead, 'a an the')) return null;
   if ((before === 'likely' && bare) || after === 'likely') return 'likely';
   if (byTheThing || isApiece(tokens, figure))
     return (large || cents) && !pounds ? 'likely' : 'possible';
   if (before && (bare || large)) return 'possible';
   if (!large || pounds) return null;
   // "Ten lights at 85".
-  if (lead === 'at' && bare && isPlural(textAt(tokens, figure.first - 2)))
+  if (lead === 'at' && bare && isPlural(textAt(tokens, figure.from - 2)))
     return 'possible';
   if (NEVER_BEFORE_A_PRICE.has(lead)) return null;
   return after
@@ -146,26 +144,21 @@ function sumCertainty(
       : null;
 }
 
-export function isApiece(tokens: Tokens, figure: Figure): boolean {
-  return /^(each|ea|apiece|per)$/.test(textAt(tokens, figure.next));
-}
+export const isApiece = (tokens: Tokens, figure: Figure): boolean =>
+  hasAt(tokens, figure.to, 'each ea apiece per');
 
-function valueOf(figure: Figure): number {
-  return figure.parts.at(-1)?.value ?? 0;
-}
+const valueOf = (figure: Figure): number => figure.parts.at(-1)?.value ?? 0;
 
-function hasCents(tokens: Tokens, figure: Figure): boolean {
-  return /[.,]\d\d$/.test(textAt(tokens, figure.next - 1));
-}
+const hasCents = (tokens: Tokens, figure: Figure): boolean =>
+  /[.,]\d\d$/.test(textAt(tokens, figure.to - 1));
 
-function isPounds(tokens: Tokens, figure: Figure): boolean {
-  return /^pounds?$/.test(textAt(tokens, figure.next - 1));
-}
+const isPounds = (tokens: Tokens, figure: Figure): boolean =>
+  /^pounds?$/.test(textAt(tokens, figure.to - 1));
 
 function countsThings(tokens: Tokens, figure: Figure): boolean {
   const name = thingOf(tokens, figure).slice(0, 3);
   return (
-    textAt(tokens, figure.next) === 'of' ||
+    textAt(tokens, figure.to) === 'of' ||
     name.some(
       word => isPlural(word) && word !== 'parts' && word !== 'materials',
     )
@@ -173,9 +166,11 @@ function countsThings(tokens: Tokens, figure: Figure): boolean {
 }
 
 /** People often end on the bare price: "two coats, three fifty". */
-function standsAlone(tokens: Tokens, { first, next, parts }: Figure): boolean {
-  if (/^(18|19|20)\d[1-9]$/.test(textAt(tokens, first))) return false;
-  const lead = HEDGES.has(textAt(tokens, first - 1)) ? first - 2 : first - 1;
+function standsAlone(tokens: Tokens, { from, to, parts }: Figure): boolean {
+  const year = /^(18|19|20)\d[1-9]$/.test(textAt(tokens, from));
+  const fraction = to > from + 1 && !Number.isInteger(parts[0]?.value);
+  if (year || fraction) return false;
+  const lead = HEDGES.has(textAt(tokens, from - 1)) ? from - 2 : from - 1;
   if (lead < 0 || NEVER_BEFORE_A_PRICE.has(textAt(tokens, lead))) return false;
   if (
     MEASURED.has(textAt(tokens, lead)) ||
@@ -185,38 +180,35 @@ function standsAlone(tokens: Tokens, { first, next, parts }: Figure): boolean {
   if (textAt(tokens, lead) === 'is' && (parts[0]?.value ?? 0) % 5 !== 0)
     return false;
   const saidLikeMoney =
-    readHalves(tokens, first) !== null ||
-    (textAt(tokens, next - 1) === 'hundred' && tokens[lead]?.kind === 'mark');
+    readHalves(tokens, from) !== null ||
+    (textAt(tokens, to - 1) === 'hundred' && tokens[lead]?.kind === 'mark');
   return !(
-    (isContentWord(tokens, next) && !saidLikeMoney) ||
-    IS_A_SUBJECT.has(textAt(tokens, next)) ||
-    readNumber(tokens, next)
+    (isContentWord(tokens, to) && !saidLikeMoney) ||
+    IS_A_SUBJECT.has(textAt(tokens, to)) ||
+    readNumber(tokens, to)
   );
 }
 
 /** "An hour", "per square foot", "/hr", "a door". */
-function readRate(tokens: Tokens, from: number): Rate | null {
-  const at = /^(more|extra)$/.test(textAt(tokens, from)) ? from + 1 : from;
-  if (/^(hourly|ph)$/.test(textAt(tokens, at)))
-    return { next: at + 1, unit: 'hr' };
+function readRate(tokens: Tokens, origin: number): Rate | null {
+  const at = hasAt(tokens, origin, 'more extra') ? origin + 1 : origin;
+  if (hasAt(tokens, at, 'hourly ph')) return { to: at + 1, unit: 'hr' };
   if (!PER.has(textAt(tokens, at))) return null;
   const perThing = isContentWord(tokens, at + 1) && !readNumber(tokens, at + 1);
   return (
     readUnitName(tokens, at + 1) ??
-    (perThing ? { next: at + 2, unit: null } : null)
+    (perThing ? { to: at + 2, unit: null } : null)
   );
 }
 
 /** The surest cue among the words that lead up to the figure. */
 function cueBefore(tokens: Tokens, figure: Figure): Certainty | undefined {
   const cues: (Certainty | undefined)[] = [];
-  for (let at = figure.first; at > figure.first - FARTHEST_CUE; at--) {
+  for (let at = figure.from; at > figure.from - FARTHEST_CUE; at--) {
     cues.push(BEFORE_A_PRICE.before(tokens, at)?.tag);
     const word = textAt(tokens, at - 1);
     // The name in "told Dana 400".
-    const listener = /^(told|quoted|charge|mr|mrs|ms)$/.test(
-      textAt(tokens, at - 2),
-    );
+    const listener = hasAt(tokens, at - 2, 'told quoted charge mr mrs ms');
     if (endsSentence(word) || !(LINKS.has(word) || listener)) break;
   }
   return (['plain', 'likely', 'possible'] as const).find(certainty =>

@@ -8,32 +8,32 @@ const LONGEST_NAME = 5;
 
 /** The words that name what a quantity counts or measures: "ridge tiles", "of drip edge". */
 export function thingRun(tokens: Tokens, quantity: Run): Run {
-  let first = quantity.next;
+  let from = quantity.to;
   if (
-    textAt(tokens, first) === ')' ||
-    textAt(tokens, first) === 'x' ||
-    textAt(tokens, first) === 'nr'
+    textAt(tokens, from) === ')' ||
+    textAt(tokens, from) === 'x' ||
+    textAt(tokens, from) === 'nr'
   )
-    first++;
+    from++;
   if (
-    textAt(tokens, first) === 'no' &&
-    (tokens[first]?.dotted || tokens[first]?.gap === 'none')
+    textAt(tokens, from) === 'no' &&
+    (tokens[from]?.dotted || tokens[from]?.gap === 'none')
   )
-    first++;
-  if (textAt(tokens, first) === 'of')
-    first += LEAD_INS.has(textAt(tokens, first + 1)) ? 2 : 1;
-  let next = first;
+    from++;
+  if (textAt(tokens, from) === 'of')
+    from += LEAD_INS.has(textAt(tokens, from + 1)) ? 2 : 1;
+  let to = from;
   while (
-    next < first + LONGEST_NAME &&
-    isContentWord(tokens, next) &&
-    !readNumber(tokens, next)
+    to < from + LONGEST_NAME &&
+    isContentWord(tokens, to) &&
+    !readNumber(tokens, to)
   ) {
-    if (isPlural(textAt(tokens, next++))) break;
+    if (isPlural(textAt(tokens, to++))) break;
   }
-  return { first, next };
+  return { from, to };
 }
 
 export function thingOf(tokens: Tokens, quantity: Run): string[] {
-  const { first, next } = thingRun(tokens, quantity);
-  return tokens.slice(first, next).map(token => token.text);
+  const { from, to } = thingRun(tokens, quantity);
+  return tokens.slice(from, to).map(token => token.text);
 }

@@ -2,7 +2,7 @@ import { readBelowHundred, readCardinal, type Cardinal } from './cardinals';
 import type { Figure, Part } from './figure';
 import { readHalves } from './numbers';
 import { phraseTable } from './phrases';
-import { textAt, type Tokens } from './tokens';
+import { hasAt, textAt, type Tokens } from './tokens';
 import { readUnit } from './units';
 
 const HALF_OF_DAY = phraseTable({
@@ -22,23 +22,22 @@ const NAMED_HOURS = new Map([
 ]);
 
 /** A plain clock time, as hours on a 12-hour dial: "2:30 pm" and "14:30" are both 2.5 pm. */
-export function readTime(tokens: Tokens, first: number): Part | null {
-  const named = NAMED_HOURS.get(textAt(tokens, first));
-  if (named) return { value: 12, unit: named, first, next: first + 1 };
-  const plainly = readWithColon(tokens, first) ?? readWithOffset(tokens, first);
+export function readTime(tokens: Tokens, from: number): Part | null {
+  const named = NAMED_HOURS.get(textAt(tokens, from));
+  if (named) return { value: 12, unit: named, from, to: from + 1 };
+  const plainly = readWithColon(tokens, from) ?? readWithOffset(tokens, from);
   const number =
-    plainly ?? readHalves(tokens, first) ?? readCardinal(tokens, first);
+    plainly ?? readHalves(tokens, from) ?? readCardinal(tokens, from);
   if (!number) return null;
   const noon =
-    number.value === 12 && NAMED_HOURS.get(textAt(tokens, number.next));
-  if (noon) return { value: 12, unit: noon, first, next: number.next + 1 };
+    number.value === 12 && NAMED_HOURS.get(textAt(tokens, number.to));
+  if (noon) return { value: 12, unit: noon, from, to: number.to + 1 };
   const half =
-    HALF_OF_DAY.at(tokens, number.next) ??
-    readInitial(tokens, first, number.next);
+    HALF_OF_DAY.at(tokens, number.to) ?? readInitial(tokens, from, number.to);
   const hours = plainly ? number.value : half && asHours(number.value);
   if (hours === null) return null;
   const unit = half && half.tag !== 'either' ? half.tag : null;
-  return onDial({ value: hours, unit, first, next: half?.next ?? number.next });
+  return onDial({ value: hours, unit, from, to: half?.to ?? number.to });
 }
 
 /** The same numbers as clock times, if they can be: "seven thirty", "0800", "2.30". */
@@ -77,48 +76,41 @@ function onDial(time: Part): Part {
 function readWithColon(tokens: Tokens, at: number): Cardinal | null {
   if (textAt(tokens, at + 1) !== ':' || tokens[at + 2]?.gap !== 'none')
     return null;
-  if (
-    /^(pitch|slope|fall|ratio|mix|gradient|roof|scale)$/.test(
-      textAt(tokens, at + 3),
-    )
-  )
+  if (hasAt(tokens, at + 3, 'pitch slope fall ratio mix gradient roof scale'))
     return null;
   const hours = Number(textAt(tokens, at));
   const minutes = textAt(tokens, at + 2);
   return tokens[at]?.kind === 'digits' &&
     hours <= 24 &&
     /^[0-5]\d$/.test(minutes)
-    ? { value: hours + Number(minutes) / 60, next: at + 3 }
+    ? { value: hours + Number(minutes) / 60, to: at + 3 }
     : null;
 }
 
 function readWithOffset(tokens: Tokens, at: number): Cardinal | null {
   const offset = OFFSETS.at(tokens, at);
   if (!offset) return null;
-  const bareHalf = offset.next === at + 1;
-  const hour = (bareHalf ? readBelowHundred : readCardinal)(
-    tokens,
-    offset.next,
-  );
+  const bareHalf = offset.to === at + 1;
+  const hour = (bareHalf ? readBelowHundred : readCardinal)(tokens, offset.to);
   return hour &&
     hour.value >= 1 &&
     hour.value <= 12 &&
-    !readUnit(tokens, hour.next)
-    ? { value: hour.value + Number(offset.tag), next: hour.next }
+    !readUnit(tokens, hour.to)
+    ? { value: hour.value + Number(offset.tag), to: hour.to }
     : null;
 }
 
 /** "10p-4a" and "7a to 3p". Alone, "4a" is amps. */
 function readInitial(
   tokens: Tokens,
-  first: number,
+  from: number,
   at: number,
-): { tag: string; next: number } | null {
+): { tag: string; to: number } | null {
   const letter = textAt(tokens, at);
   if ((letter !== 'a' && letter !== 'p') || tokens[at]?.gap !== 'none')
     return null;
   const withPm = tokens
-    .slice(Math.max(0, first - 2), at + 6)
+    .slice(Math.max(0, from - 2), at + 6)
     .some(token => token.text === 'p' && token.gap === 'none');
-  return withPm ? { tag: `${letter}m`, next: at + 1 } : null;
+  return withPm ? { tag: `${letter}m`, to: at + 1 } : null;
 }

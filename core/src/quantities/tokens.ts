@@ -1,4 +1,5 @@
-import { wordSet } from './wordSet';
+import { NUMBER_WORDS } from './numberWords';
+import { isOneOf, wordSet } from './wordSet';
 
 export interface Token {
   /** Lower case, without apostrophes or dots inside a word. */
@@ -8,6 +9,8 @@ export interface Token {
   end: number;
   /** What stands between this token and the one before. */
   gap: 'none' | 'hyphen' | 'space';
+  /** Digits, or a word that a number may start with. */
+  numeric: boolean;
   capital: boolean;
   /** Written with an apostrophe, which tells "we're" from "were". */
   contracted: boolean;
@@ -17,10 +20,10 @@ export interface Token {
 
 export type Tokens = readonly Token[];
 
-/** Tokens from `first` up to, but not including, `next`. */
+/** The tokens from `from` up to, but not including, `to`. */
 export interface Run {
-  first: number;
-  next: number;
+  from: number;
+  to: number;
 }
 
 const DIGITS = [
@@ -49,8 +52,8 @@ const ABBREVIATIONS = wordSet(`
   jan feb mar apr aug sep sept oct nov dec`);
 
 /** Each character becomes exactly one, so offsets hold. */
-function plainPunctuation(text: string): string {
-  return text
+const plainPunctuation = (text: string): string =>
+  text
     .replace(/[’‘′´]/g, "'")
     .replace(/[“”″]/g, '"')
     .replace(/[‐‑‒–−]/g, '-')
@@ -58,13 +61,14 @@ function plainPunctuation(text: string): string {
     .replace(/⁄/g, '/')
     .replace(/×/g, 'x')
     .replace(/[０-９٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
-}
 
 export function tokenize(original: string): Token[] {
-  const text = plainPunctuation(original);
+  const text = /[^ -~\n]/.test(original)
+    ? plainPunctuation(original)
+    : original;
   const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN)) {
-    const [raw, digits, word] = match;
+  for (let match; (match = TOKEN.exec(text));) {
+    const { 0: raw, 1: digits, 2: word } = match;
     const start = match.index;
     const last = tokens.at(-1);
     const touches = last?.end === start;
@@ -74,11 +78,12 @@ export function tokenize(original: string): Token[] {
     }
     const lower = raw.toLowerCase();
     const token: Token = {
-      text: word ? lower.replace(/['.]/, '') : lower,
+      text: word && /['.]/.test(word) ? lower.replace(/['.]/, '') : lower,
       kind: digits ? 'digits' : word ? 'word' : 'mark',
       start,
       end: start + raw.length,
       gap: touches ? 'none' : 'space',
+      numeric: digits !== undefined || NUMBER_WORDS.has(lower),
       capital: lower !== raw,
       contracted: word?.includes("'") ?? false,
       dotted: false,
@@ -103,23 +108,30 @@ function joinsWords(
   return right.kind === 'digits' && left.kind === 'word' && left.gap !== 'none';
 }
 
-export function textAt(tokens: Tokens, index: number): string {
-  return index < 0 ? '' : (tokens[index]?.text ?? '');
-}
+export const textAt = (tokens: Tokens, index: number): string =>
+  index < 0 ? '' : (tokens[index]?.text ?? '');
 
-export function spanOf(
+export const spanOf = (
   tokens: Tokens,
   run: Run,
-): { start: number; end: number } {
-  return {
-    start: tokens[run.first]?.start ?? 0,
-    end: tokens[run.next - 1]?.end ?? 0,
-  };
-}
+): { start: number; end: number } => ({
+  start: tokens[run.from]?.start ?? 0,
+  end: tokens[run.to - 1]?.end ?? 0,
+});
 
-export function covering(runs: Run[]): Run {
-  return {
-    first: Math.min(...runs.map(run => run.first)),
-    next: Math.max(...runs.map(run => run.next)),
-  };
-}
+export const covering = (runs: Run[]): Run => ({
+  from: runs.reduce(
+    (from, run) => Math.min(from, run.from),
+    runs[0]?.from ?? 0,
+  ),
+  to: runs.reduce((to, run) => Math.max(to, run.to), 0),
+});
+
+export const hasAt = (tokens: Tokens, index: number, words: string): boolean =>
+  isOneOf(textAt(tokens, index), words);
+
+export const mayStartANumber = (tokens: Tokens, at: number): boolean =>
+  tokens[isArticle(textAt(tokens, at)) ? at + 1 : at]?.numeric === true;
+
+export const isArticle = (word: string): boolean =>
+  word === 'a' || word === 'an';

@@ -8,7 +8,7 @@ export type Dimension = keyof typeof UNIT_SPELLINGS;
 
 export interface UnitRead {
   unit: string;
-  next: number;
+  to: number;
 }
 
 const UNITS = phraseTable<string>(
@@ -26,19 +26,18 @@ const BEFORE_A_UNIT = wordSet(
 const WORDS_UNLESS_ATTACHED = wordSet('a w c f t');
 const AFTER_INCHES = wordSet('x by of to from off above below apart on at');
 const NOT_A_UNIT = phraseList(`
-  bar stool|stools|sink|lights, square posts|columns|tiles|boxes|edge|corners|d,
-  sheet metal|vinyl|rock, tube lights, box gutter|gutters|room|vents|fans, yard drains|lights|hydrants,
-  meter base|bases|socket|sockets|box|boxes, a|w|c /`);
+  bar stool+|sink|lights, square posts|columns|tiles|boxes|edge|corners|d,
+  sheet metal|vinyl|rock, tube lights, box gutter+|room|vents|fans, yard drains|lights|hydrants,
+  meter base+|socket+|box+, a|w|c /`);
 
-export function dimensionOf(unit: string | null): Dimension | undefined {
-  return unit === null ? undefined : DIMENSIONS.get(unit);
-}
+export const dimensionOf = (unit: string | null): Dimension | undefined =>
+  unit === null ? undefined : DIMENSIONS.get(unit);
 
 /** A unit's name, with no number before it. */
 export function readUnitName(tokens: Tokens, at: number): UnitRead | null {
   const word = textAt(tokens, at);
   const match = word.length > 1 && word !== 'in' && UNITS.at(tokens, at);
-  return match ? { unit: match.tag, next: match.next } : null;
+  return match ? { unit: match.tag, to: match.to } : null;
 }
 
 /** The unit of the number that ends at this token. */
@@ -47,7 +46,7 @@ export function readUnit(tokens: Tokens, at: number): UnitRead | null {
   if (!token) return null;
   if (BEFORE_A_UNIT.has(token.text)) return readUnitName(tokens, at + 1);
   if (token.text === '#' && token.gap === 'none')
-    return { unit: 'lb', next: at + 1 };
+    return { unit: 'lb', to: at + 1 };
   const match = UNITS.at(tokens, at);
   if (!match) return null;
   if (token.gap === 'space') {
@@ -63,7 +62,7 @@ export function readUnit(tokens: Tokens, at: number): UnitRead | null {
     if (token.text === 'in' && !token.dotted && !meansInches(tokens, at + 1))
       return null;
   }
-  return { unit: match.tag, next: match.next };
+  return { unit: match.tag, to: match.to };
 }
 
 /** "4 in pvc" and "6 in deep", but not "3 in the hall" or "2 in kitchen". */
@@ -73,3 +72,5 @@ function meansInches(tokens: Tokens, after: number): boolean {
     return false;
   return AFTER_INCHES.has(word) || !(isGrammarWord(word) || isPlace(word));
 }
+
+export const UNIT_OPENERS = UNITS.openers;

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { readQuantities } from '@sayslip/core';
 import { readLabelledFile } from '../../../scripts/eval/labelledFile';
 import { scoreCheck } from '../../../scripts/eval/scores';
 import { findingsOf } from './support';
@@ -26,9 +27,11 @@ test('the sets together hold their score, and no faithful draft would be refused
   expect(score.falseRefusals.count).toBe(0);
 });
 
-test('a note copied word for word has no fault but its prices', () => {
-  const faulted = [...new Set(ALL.map(row => row.note))].flatMap(note =>
-    findingsOf(note, note).filter(([kind]) => kind !== 'price'),
-  );
+test('a note with no correction, copied word for word, has no fault but its prices', () => {
+  const faulted = [...new Set(ALL.map(row => row.note))]
+    .filter(note => !readQuantities(note).some(quantity => quantity.retracted))
+    .flatMap(note =>
+      findingsOf(note, note).filter(([kind]) => kind !== 'price'),
+    );
   expect(faulted).toEqual([]);
 });

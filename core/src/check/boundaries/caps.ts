@@ -5,9 +5,9 @@ import {
   phraseTable,
   type Phrases,
 } from '../../quantities/phrases';
-import { textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { hasAt, textAt, type Run, type Tokens } from '../../quantities/tokens';
 import { dimensionOf, readUnitName } from '../../quantities/units';
-import { wordSet } from '../../quantities/wordSet';
+import { isOneOf, wordSet } from '../../quantities/wordSet';
 
 type Direction = 'most' | 'least';
 
@@ -23,13 +23,13 @@ const FIRM_BEFORE = phraseTable<Direction>({
   most: `up to, upto|max|maximum|capped|capping|nte|≤, at most, at the most, as many|much as, only as high|deep|far as, only up to,
     cap|limit of|is|at|it, cap|capping|limit|maximum|max * *? at|to|of|is, limited|held|restricted to,
     ${NOT} *? *? *? more|longer|higher|deeper|bigger|larger|wider|taller|further|farther|greater|later|heavier|hotter than,
-    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, ${NOT} *? *? after, keep|keeping|kept|stay|stays|staying *? *? *? under|below|within`,
+    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, ${NOT} *? *? after, keep|keeping|kept|stay~ *? *? *? under|below|within`,
   least: `at least, atleast|min|minimum|≥, minimum|min * *? of|is,
     ${NOT} *? *? *? less|fewer|lower|smaller|shorter|closer|earlier|sooner|thinner|narrower|shallower than,
     ${NOT} *? *? *? under|below|before`,
 });
 const LOOSE_BEFORE = phraseTable<Direction>({
-  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, to a height|depth, stop|stops|stopping|ends *? at|after, keep *? to`,
+  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, to a height|depth, stop+|stopping|ends *? at|after, keep *? to`,
   least: `over|above|after|beyond|past|exceeds|exceeding|>, more|longer|greater than, in excess of,
     ${NOT} *? *? *? until|till|til|within`,
 });
@@ -39,7 +39,7 @@ const AFTER = phraseTable<Direction>({
     'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater|later|after, no less',
 });
 const RAISES = phraseList(`
-  bump|bumped|bring|bringing|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|going|gone|goes|come|comes|came|pushes|brings|bumps|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
+  bump~|bring~|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|going|gone|goes|come+|came|pushes|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
 const LINKS = wordSet(
   'a an the of at to is be it about around approximately roughly like maybe say total additional extra further another : for height depth length width distance',
 );
@@ -50,38 +50,36 @@ export function capOn(tokens: Tokens, figure: Figure): Cap | null {
   const firm =
     capBefore(tokens, figure, FIRM_BEFORE) ?? capAfter(tokens, figure);
   if (firm) {
-    const upTo = textAt(tokens, firm.first) === 'up';
+    const upTo = textAt(tokens, firm.from) === 'up';
     const place =
-      ['label', 'ordinal'].includes(figure.kind) ||
-      (firm.next < figure.first &&
-        /^(the|a|an)$/.test(textAt(tokens, figure.first - 1)));
+      isOneOf(figure.kind, 'label ordinal') ||
+      (firm.to < figure.from && hasAt(tokens, figure.from - 1, 'the a an'));
     return {
       ...firm,
-      firm: !(upTo && (place || RAISES.before(tokens, firm.next))),
+      firm: !(upTo && (place || RAISES.before(tokens, firm.to))),
     };
   }
   const loose = capBefore(tokens, figure, LOOSE_BEFORE);
-  const ofTime =
-    loose && /^(by|until|till|til)$/.test(textAt(tokens, loose.first));
+  const ofTime = loose && hasAt(tokens, loose.from, 'by until till til');
   if (loose && !(ofTime && dimensionOf(figure.parts[0]?.unit ?? null)))
     return { ...loose, firm: false };
-  const plus = [figure.first + 1, figure.next].find(
+  const plus = [figure.from + 1, figure.to].find(
     at => textAt(tokens, at) === '+' && tokens[at]?.gap === 'none',
   );
-  if (plus) return { tag: 'least', firm: false, first: plus, next: plus + 1 };
-  const only = [figure.next, figure.next + 1, figure.next + 2].find(
+  if (plus) return { tag: 'least', firm: false, from: plus, to: plus + 1 };
+  const only = [figure.to, figure.to + 1, figure.to + 2].find(
     at => textAt(tokens, at) === 'only',
   );
-  if (only) return { tag: 'most', firm: false, first: only, next: only + 1 };
+  if (only) return { tag: 'most', firm: false, from: only, to: only + 1 };
   return figure.corrects ? capOn(tokens, figure.corrects) : null;
 }
 
 function capBefore(
   tokens: Tokens,
-  { first }: Figure,
+  { from }: Figure,
   table: Phrases<Direction>,
 ): Omit<Cap, 'firm'> | null {
-  for (let at = first; at > first - REACH; at--) {
+  for (let at = from; at > from - REACH; at--) {
     const cap = table.before(tokens, at);
     if (cap) return endsAnotherQuantity(tokens, cap) ? null : cap;
     if (!LINKS.has(textAt(tokens, at - 1))) break;
@@ -91,14 +89,14 @@ function capBefore(
 
 export function capAfter(
   tokens: Tokens,
-  { next }: Figure,
+  { to }: Figure,
 ): Omit<Cap, 'firm'> | null {
-  for (let at = next; at < next + REACH && !readNumber(tokens, at); at++) {
+  for (let at = to; at < to + REACH && !readNumber(tokens, at); at++) {
     const cap = AFTER.at(tokens, at);
     if (cap) {
       const opensAnother =
-        ['of', 'than'].includes(textAt(tokens, cap.next)) ||
-        (readNumber(tokens, cap.next) && !endsAnotherQuantity(tokens, cap));
+        hasAt(tokens, cap.to, 'of than') ||
+        (readNumber(tokens, cap.to) && !endsAnotherQuantity(tokens, cap));
       return opensAnother ? null : cap;
     }
     if (tokens[at]?.kind !== 'word' && !/^[,(]$/.test(textAt(tokens, at)))
@@ -109,10 +107,10 @@ export function capAfter(
 
 /** The "max" of "4 hrs max 2 guys", or the "min" of "20 min". */
 function endsAnotherQuantity(tokens: Tokens, cap: Run): boolean {
-  const before = cap.first - 1;
+  const before = cap.from - 1;
   return (
-    (cap.next === cap.first + 1 || textAt(tokens, cap.next - 1) === 'most') &&
-    AFTER.at(tokens, cap.first) !== null &&
+    (cap.to === cap.from + 1 || textAt(tokens, cap.to - 1) === 'most') &&
+    AFTER.at(tokens, cap.from) !== null &&
     (readUnitName(tokens, before) ?? readNumber(tokens, before)) !== null
   );
 }

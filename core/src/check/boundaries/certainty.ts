@@ -4,7 +4,7 @@ import {
   endsSentence,
   isContentWord,
 } from '../../quantities/wordClasses';
-import { wordSet } from '../../quantities/wordSet';
+import { isOneOf, wordSet } from '../../quantities/wordSet';
 import { KINDS_OF_WORK, ONLY_DESCRIBES, ONLY_LIMITS, STATES } from './cues';
 
 /** How surely words limit the work, rather than describe the site. */
@@ -29,28 +29,27 @@ const ONLY_PRESENT = wordSet(
   'be call confirm approve sign pay let meet decide need want',
 );
 const LEFT_HOW = wordSet(
-  'on running open off with for overnight wet dry cold hot up key keys note invoice',
+  'on running open off with for overnight wet dry cold hot up key+ note invoice',
 );
 const OF_THE_SPEAKER = wordSet(
   'going getting looking kidding joking saying charging seeing finding feeling liking loving buying taking risking holding complaining eating',
 );
 const CLAUSE_REACH = 8;
 
-const wordBefore = ({ tokens, first }: Cue): string =>
-  textAt(tokens, first - 1);
-const wordAfter = ({ tokens, next }: Cue): string => textAt(tokens, next);
-const opening = ({ tokens, first }: Cue): string => textAt(tokens, first);
-const closing = ({ tokens, next }: Cue): string => textAt(tokens, next - 1);
+const wordBefore = ({ tokens, from }: Cue): string => textAt(tokens, from - 1);
+const wordAfter = ({ tokens, to }: Cue): string => textAt(tokens, to);
+const opening = ({ tokens, from }: Cue): string => textAt(tokens, from);
+const closing = ({ tokens, to }: Cue): string => textAt(tokens, to - 1);
 
 /** A note opens with what is wrong, and closes with what is left out. */
-const position = ({ tokens, first }: Cue): number =>
-  first / Math.max(1, tokens.length - 2);
+const position = ({ tokens, from }: Cue): number =>
+  from / Math.max(1, tokens.length - 2);
 
 /** "There's no drain, so..." gives a cause. */
-function givesACause({ tokens, next }: Cue): boolean {
+function givesACause({ tokens, to }: Cue): boolean {
   for (
-    let at = next;
-    at < next + CLAUSE_REACH && !endsSentence(textAt(tokens, at));
+    let at = to;
+    at < to + CLAUSE_REACH && !endsSentence(textAt(tokens, at));
     at++
   ) {
     if (textAt(tokens, at) === 'so') return true;
@@ -58,72 +57,70 @@ function givesACause({ tokens, next }: Cue): boolean {
   return false;
 }
 
-function leadsToAnAmount(cue: Cue): boolean {
-  return (
-    cue.numeric.has(cue.next) ||
-    (cue.numeric.has(cue.next + 1) &&
-      /^(a|an|about|like|at|the)$/.test(wordAfter(cue)))
-  );
-}
+const leadsToAnAmount = (cue: Cue): boolean =>
+  cue.numeric.has(cue.to) ||
+  (cue.numeric.has(cue.to + 1) &&
+    isOneOf(wordAfter(cue), 'a an about like at the'));
 
 /** "Kitchen only" limits the work. "It's only a hundred amp" and "the fan only hums" don't. */
 export function onlyCertainty(cue: Cue): Certainty {
-  const { tokens, first, numeric } = cue;
+  const { tokens, from, numeric } = cue;
   const after = wordAfter(cue);
-  if (DESCRIBES.has(wordBefore(cue)) && !/^(the|for|doing)$/.test(after))
+  if (DESCRIBES.has(wordBefore(cue)) && !isOneOf(after, 'the for doing'))
     return 'possible';
   if (opening(cue) === 'just') return 'likely';
   if (opening(cue) !== 'only' || endsClause(after)) return 'plain';
-  if (ONLY_DESCRIBES.at(tokens, first)) return 'possible';
+  if (ONLY_DESCRIBES.at(tokens, from)) return 'possible';
   if (
     !ONLY_LIMITS.has(after) &&
     after !== 'doing' &&
     /(s|ed|ing)$/.test(after) &&
-    numeric.has(cue.next + 1) &&
+    numeric.has(cue.to + 1) &&
     position(cue) < 0.4
   )
     return 'possible';
   const limits = ONLY_LIMITS.has(after) || after.endsWith('ing');
   const trailing =
-    (isContentWord(tokens, first - 1) && !tokens[first - 1]?.contracted) ||
-    numeric.has(first - 1);
+    (isContentWord(tokens, from - 1) && !tokens[from - 1]?.contracted) ||
+    numeric.has(from - 1);
   if (trailing) {
     const beforeAVerb =
-      isContentWord(tokens, cue.next) &&
+      isContentWord(tokens, cue.to) &&
       /[^s]s$|ed$/.test(after) &&
       position(cue) < 0.5;
     return beforeAVerb && !limits ? 'possible' : 'plain';
   }
   if (leadsToAnAmount(cue) && after !== 'the') return 'possible';
-  return limits || tokens[first - 1]?.kind !== 'word' ? 'plain' : 'possible';
+  return limits || tokens[from - 1]?.kind !== 'word' ? 'plain' : 'possible';
 }
 
 export function exclusionCertainty(cue: Cue): Certainty {
   const before = wordBefore(cue);
   if (
     THIRD_PERSON.has(before) &&
-    /^(wont|never|dont|doesnt)$/.test(opening(cue)) &&
+    isOneOf(opening(cue), 'wont never dont doesnt') &&
     closing(cue) !== 'include'
   )
     return 'possible';
-  if (SOUND.has(before) && /^(except|other|apart)$/.test(opening(cue)))
+  if (SOUND.has(before) && isOneOf(opening(cue), 'except other apart'))
     return 'possible';
   // "Got another job today" and "somebody else wired it" are chatter.
-  const mayBeChatter = /^(another|new|different|own|someone|somebody)$/.test(
+  const mayBeChatter = isOneOf(
     opening(cue),
+    'another new different own someone somebody',
   );
   const chatter =
-    /^(got|have|at|to|from)$/.test(before) ||
-    (position(cue) < 0.4 && !/^(is|thats|a)$/.test(before)) ||
+    isOneOf(before, 'got have at to from') ||
+    (position(cue) < 0.4 && !isOneOf(before, 'is thats a')) ||
     /ed$|^for$/.test(wordAfter(cue));
   return mayBeChatter && chatter ? 'possible' : 'plain';
 }
 
 export function stopCertainty(cue: Cue): Certainty {
   const errand = cue.tokens
-    .slice(cue.next, cue.next + 3)
+    .slice(cue.to, cue.to + 3)
     .some(({ text }) =>
-      /^(supply|supplier|store|shop|merchants|office|depot)$/.test(text),
+      isOneOf(text, 'supply supplier store shop merchants office depot'),
     );
   return errand ||
     (opening(cue).endsWith('s') && opening(cue) !== 'as' && givesACause(cue))
@@ -133,22 +130,22 @@ export function stopCertainty(cue: Cue): Certainty {
 
 /** "Backfill by owner" hands work to someone else. "He wired it himself" is history. */
 export function handOffCertainty(cue: Cue): Certainty {
-  const { tokens, first, next } = cue;
-  if (/^(to|will)$/.test(closing(cue))) {
+  const { tokens, from, to } = cue;
+  if (isOneOf(closing(cue), 'to will')) {
     return ASKS.has(wordBefore(cue)) || ONLY_PRESENT.has(wordAfter(cue))
       ? 'possible'
       : 'plain';
   }
   if (closing(cue) === 'job') {
     return /s$|^(her|their|your|another|separate|different)$/.test(
-      textAt(tokens, next - 2),
+      textAt(tokens, to - 2),
     )
       ? 'plain'
       : 'possible';
   }
   const reflexive = /sel(f|ves)$/.test(opening(cue));
   const past = tokens
-    .slice(Math.max(0, first - (reflexive ? CLAUSE_REACH + 1 : 2)), first)
+    .slice(Math.max(0, from - (reflexive ? CLAUSE_REACH + 1 : 2)), from)
     .some(
       ({ text }) => HISTORY.has(text) || (reflexive && /[^e]ed$/.test(text)),
     );
@@ -157,7 +154,7 @@ export function handOffCertainty(cue: Cue): Certainty {
 
 /** "No patching" and "not the bar" leave work out. "No floor drain" and "not draining" don't. */
 export function negationCertainty(cue: Cue): Certainty {
-  const { tokens, first, next } = cue;
+  const { tokens, from, to } = cue;
   const [before, after] = [wordBefore(cue), wordAfter(cue)];
   // "We're not hauling" reads as "were".
   const weAre = before === 'were' && opening(cue) === 'not';
@@ -168,18 +165,18 @@ export function negationCertainty(cue: Cue): Certainty {
   const asAfterthought =
     position(cue) > 0.6 && !givesACause(cue) ? 'likely' : 'possible';
   const diagnoses = tokens
-    .slice(Math.max(0, first - 4), first)
-    .some(({ text }) => /^(its|was|has|theres)$/.test(text));
+    .slice(Math.max(0, from - 4), from)
+    .some(({ text }) => isOneOf(text, 'its was has theres'));
   switch (opening(cue)) {
     case 'no':
       if (
         position(cue) < 0.25 ||
-        (tokens[first - 1]?.kind === 'digits' && !isWork) ||
+        (tokens[from - 1]?.kind === 'digits' && !isWork) ||
         (diagnoses && before === 'and')
       )
         return 'possible';
-      if (!isContentWord(tokens, next)) return 'possible';
-      return isWork || KINDS_OF_WORK.has(textAt(tokens, next + 1))
+      if (!isContentWord(tokens, to)) return 'possible';
+      return isWork || KINDS_OF_WORK.has(textAt(tokens, to + 1))
         ? 'plain'
         : asAfterthought;
     case 'not':
@@ -187,39 +184,42 @@ export function negationCertainty(cue: Cue): Certainty {
       if (
         (weAre || before === 'im') &&
         after.endsWith('ing') &&
-        !OF_THE_SPEAKER.has(after)
+        !OF_THE_SPEAKER.has(after) &&
+        position(cue) > 0.5
       )
         return 'plain';
       if (
-        isContentWord(tokens, first - 1) &&
+        isContentWord(tokens, from - 1) &&
         !(isWork && before.endsWith('ing') && !STATES.has(before))
       )
         return 'possible';
       if (
-        /^(behind|under|inside|into|past|beyond|above|below|around)$/.test(
+        isOneOf(
           after,
+          'behind under inside into past beyond above below around',
         )
       )
         return 'plain';
       if (
         isWork ||
-        (after === 'a' && KINDS_OF_WORK.has(textAt(tokens, next + 1)))
+        (after === 'a' && KINDS_OF_WORK.has(textAt(tokens, to + 1)))
       )
         return 'plain';
-      return /^(in|on|outside|upstairs|downstairs)$/.test(after) ||
-        (isContentWord(tokens, next) && /[^st]s$/.test(after))
+      return isOneOf(after, 'in on outside upstairs downstairs') ||
+        (isContentWord(tokens, to) && /[^st]s$/.test(after))
         ? asAfterthought
         : 'possible';
     case 'nothing':
-      return /^(in|inside|on|outside|upstairs|downstairs|above|below|under|behind|gets|goes)$/.test(
+      return isOneOf(
         after,
+        'in inside on outside upstairs downstairs above below under behind gets goes',
       )
         ? 'plain'
         : 'possible';
     case 'leave':
     case 'leaving':
-      return /^(a|an|it|them|at)$/.test(after) ||
-        tokens.slice(next, next + 4).some(({ text }) => LEFT_HOW.has(text))
+      return isOneOf(after, 'a an it them at') ||
+        tokens.slice(to, to + 4).some(({ text }) => LEFT_HOW.has(text))
         ? 'possible'
         : 'plain';
     case 'keep':

@@ -1,5 +1,6 @@
 import { findPhrases, phraseList } from '../../quantities/phrases';
 import { covering, spanOf, textAt } from '../../quantities/tokens';
+import { wordGroups } from '../../quantities/wordSet';
 import { groupBy } from '../lists';
 import { isFirm, type Mention } from '../numbers/mentions';
 import type { Pair } from '../numbers/pairing';
@@ -12,22 +13,29 @@ const IMPLIES_A_CAP = phraseList(`
   stop|cap|capped|limit|max|maximum|tops|minimum|least|most|exceed|reassess|regroup, then *? *? talk|call|check|see,
   more|longer than that, past|beyond|over|after that, anything more|over|past|beyond, not a * more|longer|over, thats it|all`);
 
+const OPPOSITES = wordGroups(`
+  before|after by|after until|after under|over below|above less|more under|more over|less
+  within|beyond within|more`);
+
 /** Whether each kept quantity also kept its "up to" or "at least". */
 export function checkCaps(note: Passage, pairs: Pair[]): Verdicts {
   const verdicts: Verdicts = { findings: [], kept: [] };
   const capped = pairs
     .filter(pair => isFirm(pair.said))
-    .map(pair => ({
-      ...pair,
-      saidCap: capOf(pair.said),
-      wroteCap: capOf(pair.wrote),
+    .map(({ said, wrote }) => ({
+      said,
+      wrote,
+      saidCap: capOf(said),
+      wroteCap: capOf(wrote),
     }));
+  if (!capped.some(pair => pair.saidCap || pair.wroteCap)) return verdicts;
   const mayAddOne = findPhrases(IMPLIES_A_CAP, note.tokens).length > 0;
   for (const group of groupBy(
     capped,
     ({ said }) => `${said.part.value} ${said.part.unit}`,
   ).values()) {
     const withCaps = group.filter(each => each.saidCap && each.wroteCap);
+    // Of several mentions: a plain reversal, else a cap kept, else a loose reversal, else one lost or added.
     const pair =
       withCaps.find(
         each => each.saidCap?.tag !== each.wroteCap?.tag && each.wroteCap?.firm,
@@ -64,22 +72,8 @@ export function checkCaps(note: Passage, pairs: Pair[]): Verdicts {
   return verdicts;
 }
 
-function capOf({ passage, figure }: Mention): Cap | null {
-  return capOn(passage.tokens, figure);
-}
-
-const OPPOSITES = [
-  ['before', 'after'],
-  ['by', 'after'],
-  ['until', 'after'],
-  ['under', 'over'],
-  ['below', 'above'],
-  ['less', 'more'],
-  ['under', 'more'],
-  ['over', 'less'],
-  ['within', 'beyond'],
-  ['within', 'more'],
-];
+const capOf = ({ passage, figure }: Mention): Cap | null =>
+  capOn(passage.tokens, figure);
 
 function areOpposites({
   said,
@@ -87,7 +81,7 @@ function areOpposites({
   saidCap,
   wroteCap,
 }: Pair & Record<'saidCap' | 'wroteCap', Cap | null>): boolean {
-  const one = textAt(said.passage.tokens, saidCap?.first ?? -1);
-  const other = textAt(wrote.passage.tokens, wroteCap?.first ?? -1);
+  const one = textAt(said.passage.tokens, saidCap?.from ?? -1);
+  const other = textAt(wrote.passage.tokens, wroteCap?.from ?? -1);
   return OPPOSITES.some(words => words.includes(one) && words.includes(other));
 }

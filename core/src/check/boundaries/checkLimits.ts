@@ -18,9 +18,19 @@ export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
   const hinted = limitsIn(note);
   if (hinted.length === 0)
     return { findings: addedExclusions(note, draft), kept: [] };
+  const included = new Map(
+    statements(INCLUSIONS, draft).flatMap(({ terms, span }) =>
+      terms.map(term => [term, span]),
+    ),
+  );
   const said = hinted.filter(
     limit => limit.kind === 'exclude' || limit.certainty !== 'possible',
   );
+  if (
+    included.size === 0 &&
+    said.every(limit => limit.certainty === 'possible')
+  )
+    return { findings: [], kept: [] };
   const wrote = draft
     .flatMap(limitsIn)
     .filter(
@@ -29,11 +39,6 @@ export function checkLimits(note: Passage, draft: DraftPassage[]): Verdicts {
         limit.certainty === 'plain' ||
         limit.passage.field === 'scope',
     );
-  const included = new Map(
-    statements(INCLUSIONS, draft).flatMap(({ terms, span }) =>
-      terms.map(term => [term, span]),
-    ),
-  );
   const needsSaying = needsSayingTest(note, draft, wrote);
 
   const lost = new Map<Limit, Finding>();
@@ -118,11 +123,11 @@ function addedExclusions(note: Passage, draft: DraftPassage[]): Finding[] {
 }
 
 /** Where the draft uses one of the phrases, and of what. */
-function statements(
+const statements = (
   phrases: Phrases<string>,
   draft: DraftPassage[],
-): { terms: string[]; span: DraftSpan }[] {
-  return draft.flatMap(field =>
+): { terms: string[]; span: DraftSpan }[] =>
+  draft.flatMap(field =>
     findPhrases(phrases, field.tokens).map(cue => {
       const subjects = subjectsOf(field.tokens, cue, new Set());
       return {
@@ -131,4 +136,3 @@ function statements(
       };
     }),
   );
-}

@@ -44,9 +44,8 @@ export function claimsOf(said: Limit[], wrote: DraftLimit[]): Claim[] {
   }));
 }
 
-function names(limit: Limit, subject: string[]): number {
-  return overlap(subject, limit.subjects.flat());
-}
+const names = (limit: Limit, subject: string[]): number =>
+  overlap(subject, limit.subjects.flat());
 
 function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
   if (subject.length === 0) return wrote.certainty === 'plain';
@@ -57,13 +56,10 @@ function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
   return related && overlap(subject, wrote.sentence) > 0;
 }
 
-function closeness(wrote: DraftLimit, subject: string[]): number {
-  return (
-    names(wrote, subject) +
-    Number(wrote.certainty === 'plain') +
-    Number(wrote.passage.field === 'scope')
-  );
-}
+const closeness = (wrote: DraftLimit, subject: string[]): number =>
+  names(wrote, subject) +
+  Number(wrote.certainty === 'plain') +
+  Number(wrote.passage.field === 'scope');
 
 function mayReword(wrote: DraftLimit, said: Limit): boolean {
   if (said.kind === 'only') {
@@ -82,7 +78,7 @@ function mayReword(wrote: DraftLimit, said: Limit): boolean {
   return (
     wrote.certainty === 'plain' ||
     wrote.passage.field === 'scope' ||
-    said.certainty !== 'plain' ||
-    said.cue === 'not'
+    ((said.certainty !== 'plain' || said.cue === 'not') &&
+      said.to < said.passage.tokens.length - 1)
   );
 }

@@ -1,7 +1,7 @@
 import { findPhrases } from '../../quantities/phrases';
-import { covering, textAt, type Run } from '../../quantities/tokens';
+import { covering, hasAt, textAt, type Run } from '../../quantities/tokens';
 import { wordSet } from '../../quantities/wordSet';
-import { termsIn, type Passage } from '../passage';
+import { figuresOf, termsIn, type Passage } from '../passage';
 import { capAfter, capOn } from './caps';
 import {
   exclusionCertainty,
@@ -46,32 +46,32 @@ export function limitsIn<In extends Passage>(passage: In): Limit<In>[] {
   const cues = findPhrases(LIMIT_CUES, tokens);
   if (cues.length === 0) return [];
   const numeric = numericTokens(passage);
-  return cues.flatMap(({ tag, first, next }) => {
+  return cues.flatMap(({ tag, from, to }) => {
     if (
       tag === 'none' ||
-      numeric.has(first) ||
-      (tag === 'negate' && tokens[first]?.dotted)
+      numeric.has(from) ||
+      (tag === 'negate' && tokens[from]?.dotted)
     )
       return [];
     // "Declan will dig" names a party, and "walls will be patched" none.
     if (
       tag === 'party' &&
-      /^(be|also|take|add|include|need|require|not)$/.test(textAt(tokens, next))
+      hasAt(tokens, to, 'be also take add include need require not')
     )
       return [];
-    const cue = { tokens, numeric, first, next };
+    const cue = { tokens, numeric, from, to };
     const subjects = subjectsOf(tokens, cue, numeric);
     return {
       passage,
       kind: CUES[tag].kind,
       certainty: CUES[tag].certaintyOf(cue),
-      cue: textAt(tokens, first),
+      cue: textAt(tokens, from),
       subjects: subjects
         .map(subject => telling(termsIn(passage, subject)))
         .filter(terms => terms.length > 0),
       sentence: termsIn(passage, sentenceAround(tokens, cue)),
       party:
-        tag === 'handOff' && textAt(tokens, next - 1) === 'job'
+        tag === 'handOff' && textAt(tokens, to - 1) === 'job'
           ? termsIn(passage, cue)
           : [],
       ...covering([cue, ...subjects]),
@@ -80,15 +80,16 @@ export function limitsIn<In extends Passage>(passage: In): Limit<In>[] {
 }
 
 /** The tokens of quantities and of their caps, which are checked with the numbers. */
-function numericTokens({ tokens, stretches }: Passage): Set<number> {
+function numericTokens(passage: Passage): Set<number> {
+  const { tokens } = passage;
   const numeric = new Set<number>();
-  for (const figure of stretches.flatMap(readings => readings[0])) {
+  for (const figure of figuresOf(passage)) {
     if (figure.tentative) continue;
     const cap = capOn(tokens, figure);
     for (const run of cap?.firm
       ? [figure, cap, capAfter(tokens, figure) ?? cap]
       : [figure]) {
-      for (let at = run.first; at < run.next; at++) numeric.add(at);
+      for (let at = run.from; at < run.to; at++) numeric.add(at);
     }
   }
   return numeric;

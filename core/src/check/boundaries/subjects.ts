@@ -1,4 +1,4 @@
-import { textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { hasAt, textAt, type Run, type Tokens } from '../../quantities/tokens';
 import {
   endsClause,
   endsSentence,
@@ -24,38 +24,38 @@ export function subjectsOf(
 ): Run[] {
   function list(start: number, step: 1 | -1): Run[] {
     const subjects: Run[] = [];
-    for (let from = start; subjects.length < MOST_SUBJECTS;) {
-      const places = phrase(from, step);
+    for (let origin = start; subjects.length < MOST_SUBJECTS;) {
+      const places = phrase(origin, step);
       const last = places.at(-1);
       if (last === undefined) break;
       const joiner = textAt(tokens, last + step);
       // In run-on speech "and" may start a new thought, unless its words end the clause.
       if (
         subjects.length > 0 &&
-        textAt(tokens, from - step) === 'and' &&
+        textAt(tokens, origin - step) === 'and' &&
         !endsClause(joiner)
       )
         break;
       subjects.push({
-        first: Math.min(...places),
-        next: Math.max(...places) + 1,
+        from: Math.min(...places),
+        to: Math.max(...places) + 1,
       });
       if (!JOINERS.has(joiner)) break;
-      from = last + 2 * step;
+      origin = last + 2 * step;
     }
     return subjects;
   }
 
-  function phrase(from: number, step: 1 | -1): number[] {
+  function phrase(origin: number, step: 1 | -1): number[] {
     const places: number[] = [];
     for (
-      let at = from;
-      Math.abs(at - from) < SUBJECT_REACH && places.length < LONGEST_SUBJECT;
+      let at = origin;
+      Math.abs(at - origin) < SUBJECT_REACH && places.length < LONGEST_SUBJECT;
       at += step
     ) {
       const text = textAt(tokens, at);
       if (
-        (endsClause(text) && !(at === from && text === ':')) ||
+        (endsClause(text) && !(at === origin && text === ':')) ||
         BREAKS.has(text)
       )
         break;
@@ -65,18 +65,18 @@ export function subjectsOf(
     return places;
   }
 
-  const closing = textAt(tokens, cue.next - 1);
-  if (closing === 'alone' && cue.next - cue.first > 2)
-    return [{ first: cue.first + 1, next: cue.next - 1 }];
-  const before = list(cue.first - 1, -1);
-  const after = list(cue.next, 1);
+  const closing = textAt(tokens, cue.to - 1);
+  if (closing === 'alone' && cue.to - cue.from > 2)
+    return [{ from: cue.from + 1, to: cue.to - 1 }];
+  const before = list(cue.from - 1, -1);
+  const after = list(cue.to, 1);
   const trailingOnly =
     closing === 'only' &&
-    (isContentWord(tokens, cue.first - 1) || numeric.has(cue.first - 1)) &&
-    !/^(the|doing|do)$/.test(textAt(tokens, cue.next));
+    (isContentWord(tokens, cue.from - 1) || numeric.has(cue.from - 1)) &&
+    !hasAt(tokens, cue.to, 'the doing do');
   if (
     FOLLOWS_ITS_SUBJECT.has(closing) ||
-    textAt(tokens, cue.first) === 'by' ||
+    textAt(tokens, cue.from) === 'by' ||
     trailingOnly
   )
     return before.length > 0 ? before : after;
@@ -84,16 +84,13 @@ export function subjectsOf(
 }
 
 export function sentenceAround(tokens: Tokens, run: Run): Run {
-  let { first, next } = run;
+  let { from, to } = run;
   while (
-    run.first - first < SENTENCE_REACH &&
-    !endsSentence(textAt(tokens, first - 1))
+    run.from - from < SENTENCE_REACH &&
+    !endsSentence(textAt(tokens, from - 1))
   )
-    first--;
-  while (
-    next - run.next < SENTENCE_REACH &&
-    !endsSentence(textAt(tokens, next))
-  )
-    next++;
-  return { first, next };
+    from--;
+  while (to - run.to < SENTENCE_REACH && !endsSentence(textAt(tokens, to)))
+    to++;
+  return { from, to };
 }

@@ -1,5 +1,6 @@
 import { lineTotal, ticketTotals, type Priced } from '../../money/totals';
 import { readHalves } from '../../quantities/numbers';
+import { hasAt } from '../../quantities/tokens';
 import type { Ticket } from '../../tickets/schema';
 import { readPassage, spokenFigures } from '../passage';
 import type { MoneyHint } from '../types';
@@ -23,7 +24,9 @@ function priceHints(ticket: Worded): MoneyHint[] {
       const fits = (amount: number): boolean =>
         amount >= Math.min(...values) && amount <= Math.max(...values);
       // "Four fifty" is 450 or 4.50.
-      const maybeCents = readHalves(note.tokens, figure.first) !== null;
+      const maybeCents =
+        readHalves(note.tokens, figure.from) !== null ||
+        hasAt(note.tokens, figure.to - 1, 'cent cents pence');
       return !amounts.some(
         amount =>
           fits(amount) || (maybeCents && fits(Math.round(amount * 100))),

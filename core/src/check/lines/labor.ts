@@ -1,6 +1,6 @@
 import type { Figure } from '../../quantities/figure';
 import { findPhrases, phraseList } from '../../quantities/phrases';
-import { textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { hasAt, textAt, type Run, type Tokens } from '../../quantities/tokens';
 import {
   endsClause,
   endsSentence,
@@ -22,21 +22,20 @@ interface Crew extends Run {
 }
 
 const WORKERS = wordSet(`
-  guy guys man men people person persons worker workers tech techs technician technicians lads blokes
-  hands fellas helper helpers laborer laborers labourer labourers installers electrician electricians
-  plumber plumbers painter painters carpenter carpenters roofers fitters masons tilers joiners
-  sparkies chippies apprentices journeymen mechanics engineers crew`);
+  guy+ man men people person+ worker+ tech techs technician+ lads blokes hands fellas helper+
+  laborer+ labourer+ installers electrician+ plumber+ painter+ carpenter+ roofers fitters masons
+  tilers joiners sparkies chippies apprentices journeymen mechanics engineers crew`);
 const SPOKEN_TO = wordSet(
   'told called asked texted showed rang to for with at',
 );
 const WITH_THE_SPEAKER = phraseList(`
   me|myself and|&|+|plus, both of us`);
 const NOT_WORK = wordSet(`
-  dry dries drying cure cures curing soak soaks sit sits wait notice ago old every within
-  outage shutoff shutdown closed open stay stays rated rating fire battery backup timer warranty
-  between recoat acclimate settle later late early ahead advance leaking running ran runs away`);
+  dry dries drying cure~ soak+ sit+ wait notice ago old every within outage shutoff shutdown
+  closed open stay+ rated rating fire battery backup timer warranty between recoat acclimate
+  settle later late early ahead advance leaking running ran runs away`);
 const WORK = wordSet(
-  'labor labour work took take takes spent time extra more additional add adds another',
+  'labor labour work took take+ spent time extra more additional add+ another',
 );
 const WAITING_BEFORE = phraseList(
   'leave it|them? for, leave it|them, leave, after, off|down|out for about|approximately|around, off|down|out for, without water|power|heat for',
@@ -54,22 +53,20 @@ export function laborIn(tokens: Tokens, figures: Figure[]): Labor[] {
   const firm = figures.filter(figure => !figure.tentative && !figure.retracted);
   const crews = new Map<number, Crew>();
   for (const crew of firm.flatMap(figure => crewOf(tokens, figure) ?? [])) {
-    crews.set(crew.first, crew);
+    crews.set(crew.from, crew);
   }
-  for (const { first, next } of findPhrases(WITH_THE_SPEAKER, tokens)) {
+  for (const { from, to } of findPhrases(WITH_THE_SPEAKER, tokens)) {
     // "Me and Luis" are two, and "me and two guys" three.
-    const others = crews.get(next);
+    const others = crews.get(to);
     const companion =
-      others ||
-      isContentWord(tokens, next) ||
-      /^(my|the|a|an)$/.test(textAt(tokens, next));
+      others || isContentWord(tokens, to) || hasAt(tokens, to, 'my the a an');
     if (
-      textAt(tokens, first) !== 'both' &&
-      (!companion || SPOKEN_TO.has(textAt(tokens, first - 1)))
+      textAt(tokens, from) !== 'both' &&
+      (!companion || SPOKEN_TO.has(textAt(tokens, from - 1)))
     )
       continue;
-    crews.delete(next);
-    crews.set(first, { first, next, people: 1 + (others?.people ?? 1) });
+    crews.delete(to);
+    crews.set(from, { from, to, people: 1 + (others?.people ?? 1) });
   }
   return firm.flatMap(figure => {
     const unit = figure.parts.at(-1)?.unit;
@@ -85,10 +82,10 @@ export function laborIn(tokens: Tokens, figures: Figure[]): Labor[] {
       least: Math.min(...hours),
       most: Math.max(...hours),
       people: times ?? crew?.people ?? 1,
-      first: Math.min(figure.first, crew?.first ?? Infinity),
-      next: Math.max(
-        figure.next + (crew && textAt(tokens, figure.next) === 'each' ? 1 : 0),
-        crew?.next ?? 0,
+      from: Math.min(figure.from, crew?.from ?? Infinity),
+      to: Math.max(
+        figure.to + (crew && textAt(tokens, figure.to) === 'each' ? 1 : 0),
+        crew?.to ?? 0,
       ),
     };
   });
@@ -97,7 +94,7 @@ export function laborIn(tokens: Tokens, figures: Figure[]): Labor[] {
 /** "2 guys", "a two-person crew", "three of us", "crew of 4". */
 export function crewOf(
   tokens: Tokens,
-  { kind, parts: [part], first, next }: Figure,
+  { kind, parts: [part], from, to }: Figure,
 ): Crew | null {
   if (
     kind !== 'amount' ||
@@ -108,14 +105,12 @@ export function crewOf(
   )
     return null;
   const people = part.value;
-  if (WORKERS.has(textAt(tokens, next)))
-    return { people, first, next: next + 1 };
-  if (textAt(tokens, next) === 'of' && textAt(tokens, next + 1) === 'us')
-    return { people, first, next: next + 2 };
+  if (WORKERS.has(textAt(tokens, to))) return { people, from, to: to + 1 };
+  if (textAt(tokens, to) === 'of' && textAt(tokens, to + 1) === 'us')
+    return { people, from, to: to + 2 };
   const named =
-    textAt(tokens, first - 1) === 'of' &&
-    ['crew', 'team'].includes(textAt(tokens, first - 2));
-  return named ? { people, first: first - 2, next } : null;
+    textAt(tokens, from - 1) === 'of' && hasAt(tokens, from - 2, 'crew team');
+  return named ? { people, from: from - 2, to } : null;
 }
 
 /** The nearest crew in the sentence. A crew works one stretch of hours, so it is taken. */
@@ -125,18 +120,18 @@ function takeCrew(
   crews: Map<number, Crew>,
 ): Crew | null {
   const places = [
-    ...walk(tokens, figure.first - 1, -1, CREW_REACH, endsSentence),
-    ...walk(tokens, figure.next, 1, REACH, endsSentence),
+    ...walk(tokens, figure.from - 1, -1, CREW_REACH, endsSentence),
+    ...walk(tokens, figure.to, 1, REACH, endsSentence),
   ];
   const crew = crews.get(places.find(at => crews.has(at)) ?? -1);
-  if (crew) crews.delete(crew.first);
+  if (crew) crews.delete(crew.from);
   return crew ?? null;
 }
 
 function isTotal(tokens: Tokens, figure: Figure): boolean {
-  const words = tokens.slice(figure.first, figure.next);
+  const words = tokens.slice(figure.from, figure.to);
   return (
-    ALREADY_TOTAL.at(tokens, figure.next) !== null ||
+    ALREADY_TOTAL.at(tokens, figure.to) !== null ||
     words.some(token =>
       /^(man|manhours|mhs?|mhrs|person|total|labou?r)$/.test(token.text),
     )
@@ -146,17 +141,17 @@ function isTotal(tokens: Tokens, figure: Figure): boolean {
 /** The nearest telling word decides between hours worked and hours of drying or waiting. */
 function isWork(tokens: Tokens, figure: Figure): boolean {
   if (
-    WAITING_BEFORE.before(tokens, figure.first) ||
-    WAITING_AFTER.at(tokens, figure.next)
+    WAITING_BEFORE.before(tokens, figure.from) ||
+    WAITING_AFTER.at(tokens, figure.to)
   )
     return false;
   const telling = [
-    ...walk(tokens, figure.next, 1, 2, endsClause),
+    ...walk(tokens, figure.to, 1, 2, endsClause),
     ...walk(
       tokens,
-      figure.next - 1,
+      figure.to - 1,
       -1,
-      REACH + figure.next - figure.first,
+      REACH + figure.to - figure.from,
       endsClause,
     ),
   ]
@@ -167,14 +162,14 @@ function isWork(tokens: Tokens, figure: Figure): boolean {
 
 function walk(
   tokens: Tokens,
-  from: number,
+  origin: number,
   step: 1 | -1,
   reach: number,
   stops: (text: string) => boolean,
 ): number[] {
   const places = [];
   for (
-    let at = from;
+    let at = origin;
     places.length < reach && !stops(textAt(tokens, at));
     at += step
   )

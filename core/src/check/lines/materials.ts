@@ -2,10 +2,16 @@ import { LIMITS } from '../../limits';
 import type { Figure } from '../../quantities/figure';
 import { priceSense } from '../../quantities/prices';
 import { thingOf, thingRun } from '../../quantities/things';
-import { spanOf, textAt, type Run, type Tokens } from '../../quantities/tokens';
+import {
+  hasAt,
+  spanOf,
+  textAt,
+  type Run,
+  type Tokens,
+} from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
 import { isPlace, isPlural } from '../../quantities/wordClasses';
-import { wordSet } from '../../quantities/wordSet';
+import { isOneOf, wordSet } from '../../quantities/wordSet';
 import type { LineSuggestion } from '../types';
 import { decimal } from './decimal';
 import { crewOf } from './labor';
@@ -21,7 +27,7 @@ const PLACED_BY = wordSet(
 );
 const SIZING_UNITS = wordSet('foot footer gallon yard metre meter litre liter');
 const SOLD_WHOLE = wordSet(
-  'heater tank cylinder dumpster skip gate ladder door vanity ceiling ceilings tub',
+  'heater tank cylinder dumpster skip gate ladder door vanity ceiling+ tub',
 );
 const NOT_NAMES = wordSet('more extra additional new');
 const NAME_ENDS =
@@ -37,19 +43,19 @@ export function materialsIn(
     figure =>
       !figure.tentative && !figure.retracted && !priceSense(tokens, figure),
   );
-  const starts = new Map(firm.map(figure => [figure.first, figure]));
+  const starts = new Map(firm.map(figure => [figure.from, figure]));
   const lines: LineSuggestion[] = [];
   let done = 0;
   for (const figure of firm) {
     const part = figure.parts.at(-1);
-    if (!part || figure.first < done || !isQuantityOfGoods(tokens, figure))
+    if (!part || figure.from < done || !isQuantityOfGoods(tokens, figure))
       continue;
     const name = nameAfter(tokens, figure, starts);
-    const named = name.next > name.first;
-    const last = textAt(tokens, name.next - 1);
+    const named = name.to > name.from;
+    const last = textAt(tokens, name.to - 1);
     if (
       named &&
-      (POSITIONS.has(textAt(tokens, name.first)) || POSITIONS.has(last))
+      (POSITIONS.has(textAt(tokens, name.from)) || POSITIONS.has(last))
     )
       continue;
     if (
@@ -58,14 +64,14 @@ export function materialsIn(
         : !named ||
           (part.value === 1
             ? isPlace(last)
-            : !isPlural(last) && name.next - name.first < 2)
+            : !isPlural(last) && name.to - name.from < 2)
     )
       continue;
-    done = named ? name.next : figure.next;
+    done = named ? name.to : figure.to;
     const { start, end } = spanOf(tokens, name);
     lines.push({
       kind: 'material',
-      span: spanOf(tokens, { first: figure.first, next: done }),
+      span: spanOf(tokens, { from: figure.from, to: done }),
       description: named
         ? note.slice(start, end).replace(/\s+/g, ' ').slice(0, LIMITS.shortText)
         : '',
@@ -83,14 +89,13 @@ function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
     return false;
   if (!unit)
     return (
-      Number.isInteger(value) &&
-      !['a', 'an', 'at'].includes(textAt(tokens, figure.first - 1))
+      Number.isInteger(value) && !hasAt(tokens, figure.from - 1, 'a an at')
     );
   const dimension = dimensionOf(unit) ?? '';
   if (!SOLD_BY.has(dimension) || SIZES_ONLY.has(unit)) return false;
-  if (dimension === 'pack' || textAt(tokens, figure.next) === 'of') return true;
+  if (dimension === 'pack' || textAt(tokens, figure.to) === 'of') return true;
   // "50 gallon heater" says which heater, where "50 ft romex" says how much.
-  const spelling = textAt(tokens, figure.next - 1);
+  const spelling = textAt(tokens, figure.to - 1);
   if (
     value > 1 &&
     (SIZING_UNITS.has(spelling) ||
@@ -98,7 +103,7 @@ function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
   )
     return false;
   return (
-    !PLACED_BY.has(textAt(tokens, figure.first - 1)) && dimension !== 'weight'
+    !PLACED_BY.has(textAt(tokens, figure.from - 1)) && dimension !== 'weight'
   );
 }
 
@@ -108,30 +113,25 @@ function nameAfter(
   figure: Figure,
   starts: Map<number, Figure>,
 ): Run {
-  let { first } = thingRun(tokens, figure);
-  while (NOT_NAMES.has(textAt(tokens, first))) first++;
-  const size = starts.get(first);
+  let { from } = thingRun(tokens, figure);
+  while (NOT_NAMES.has(textAt(tokens, from))) from++;
+  const size = starts.get(from);
   const sized =
     size &&
     dimensionOf(size.parts.at(-1)?.unit ?? null) !== 'duration' &&
-    ['amount', 'size'].includes(size.kind) &&
+    isOneOf(size.kind, 'amount size') &&
     !crewOf(tokens, size);
-  const words = thingRun(tokens, { first, next: sized ? size.next : first });
-  let next = words.first;
-  const endsInPlural = isPlural(textAt(tokens, words.next - 1));
+  const words = thingRun(tokens, { from, to: sized ? size.to : from });
+  let to = words.from;
+  const endsInPlural = isPlural(textAt(tokens, words.to - 1));
   while (
-    next < words.next &&
-    (endsInPlural ||
-      next === words.first ||
-      !NAME_ENDS.test(textAt(tokens, next)))
+    to < words.to &&
+    (endsInPlural || to === words.from || !NAME_ENDS.test(textAt(tokens, to)))
   )
-    next++;
-  const label = starts.get(next);
+    to++;
+  const label = starts.get(to);
   return {
-    first,
-    next:
-      label?.kind === 'label' && next > first
-        ? thingRun(tokens, label).next
-        : next,
+    from,
+    to: label?.kind === 'label' && to > from ? thingRun(tokens, label).to : to,
   };
 }

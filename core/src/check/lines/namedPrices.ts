@@ -19,9 +19,9 @@ export function namedPrices(tokens: Tokens, figures: Figure[]): NamedPrice[] {
       priceSense(tokens, figure);
     if (!price) return [];
     return {
-      span: spanOf(tokens, { first: figure.first, next: price.next }),
+      span: spanOf(tokens, { from: figure.from, to: price.to }),
       figure,
-      flat: price.next === figure.next && !isApiece(tokens, figure),
+      flat: price.to === figure.to && !isApiece(tokens, figure),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { phraseList } from '../../quantities/phrases';
-import { textAt, type Tokens } from '../../quantities/tokens';
+import { hasAt, textAt, type Tokens } from '../../quantities/tokens';
 import { capOn } from '../boundaries/caps';
 import { readPassage, spokenFigures } from '../passage';
 import { laborIn, type Labor } from './labor';
@@ -38,12 +38,11 @@ export function scopeHours(scope: string): ScopeHours | null {
 
 /** "3 hours a day", or "2 hours each" with no crew. */
 function isByThePiece(tokens: Tokens, { figure, people }: Labor): boolean {
-  const word = textAt(tokens, figure.next);
-  const match = BY_THE_PIECE.at(tokens, figure.next);
+  const word = textAt(tokens, figure.to);
+  const match = BY_THE_PIECE.at(tokens, figure.to);
   const perWorker =
     people > 1 &&
-    (word === 'apiece' ||
-      /^(person|worker|man)$/.test(textAt(tokens, figure.next + 1)));
+    (word === 'apiece' || hasAt(tokens, figure.to + 1, 'person worker man'));
   return match ? !perWorker : word === 'each' && people === 1;
 }
 
@@ -53,10 +52,10 @@ function restatesTheSum(
   { figure, most }: Labor,
   sum: number,
 ): boolean {
-  const around = tokens.slice(Math.max(0, figure.first - 4), figure.next + 2);
+  const around = tokens.slice(Math.max(0, figure.from - 4), figure.to + 2);
   return (
     most === sum &&
-    (textAt(tokens, figure.first - 1) === 'the' ||
+    (textAt(tokens, figure.from - 1) === 'the' ||
       around.some(token =>
         /^(total\w*|all|altogether|man|labou?r|\()$/.test(token.text),
       ))

@@ -14,29 +14,21 @@ const SAID_FOR = new Set(
     .flatMap(pair => [pair, pair.split('=').reverse().join('=')]),
 );
 
-const FILMS = wordList(
-  'plastic poly polyethylen vapor barrier liner film tpo epdm wear visqueen membran',
-);
+const FILMS = wordList('plastic pol vapor liner film tpo epdm wear membran');
 
-export function sameUnit(
-  { part: one, context }: Mention,
-  { part: other, context: otherContext }: Mention,
-): boolean {
-  // A film's "mil" is a thousandth of an inch.
-  if (
-    one.unit !== other.unit &&
-    [one.unit, other.unit].includes('mil') &&
-    one.value < 100 &&
-    FILMS.some(term => context.has(term) || otherContext.has(term))
-  )
-    return false;
+export function sameUnit(one: Mention, other: Mention): boolean {
+  if (one.part.unit === other.part.unit) return true;
   return (
-    one.unit === other.unit ||
-    (one.unit !== null &&
-      other.unit !== null &&
-      SAID_FOR.has(`${one.unit}=${other.unit}`))
+    SAID_FOR.has(`${one.part.unit}=${other.part.unit}`) &&
+    !isFilmGauge(one, other)
   );
 }
+
+/** A film's "mil" is a thousandth of an inch. */
+const isFilmGauge = (one: Mention, other: Mention): boolean =>
+  [one.part.unit, other.part.unit].includes('mil') &&
+  one.part.value < 100 &&
+  FILMS.some(term => one.context().has(term) || other.context().has(term));
 
 /** Whether the draft's unit is the note's, or one that the note left unsaid. */
 export function unitsAgree(said: Mention, wrote: Mention): boolean {
@@ -53,8 +45,8 @@ function isExtent({ passage, part }: Mention): boolean {
   if (!dimension || dimension === 'pack' || dimension === 'layer') return false;
   return (
     dimension === 'duration' ||
-    (textAt(passage.tokens, part.next) === 'of' &&
-      isPlural(textAt(passage.tokens, part.next - 1)))
+    (textAt(passage.tokens, part.to) === 'of' &&
+      isPlural(textAt(passage.tokens, part.to - 1)))
   );
 }
 

@@ -1,8 +1,7 @@
 import { textAt } from '../../quantities/tokens';
 import { sameUnit } from './agreement';
-import { affinity } from './context';
 import { isJustOne } from './leftovers';
-import { isFirm, type DraftMention, type Mention } from './mentions';
+import { affinity, isFirm, type DraftMention, type Mention } from './mentions';
 import { likeness } from './pairing';
 
 const ALIKE_ENOUGH = 3;
@@ -22,43 +21,45 @@ export function changes(said: Mention, wrote: DraftMention): number | null {
     ) > FARTHEST_RATIO
   )
     return null;
-  const mayStandAlone = said.price || isJustOne(said) || isJustOne(wrote);
+  const mayStandAlone =
+    said.price?.certainty === 'possible' || isJustOne(said) || isJustOne(wrote);
   if (
     mayStandAlone &&
     !takenBack &&
-    affinity(said.context, wrote.context) < AFFINITY.sameSubject
+    affinity(said, wrote) < AFFINITY.sameSubject
   )
     return null;
   // A note's "in five twelve" or "at 3.6" may be a label, a time or a length.
   const couldBeAnything =
     !said.part.unit &&
     !said.counts &&
-    (said.thing.length === 0 || wrote.figure.kind !== 'amount');
+    (said.thing.length === 0 ||
+      !Number.isInteger(said.part.value) ||
+      wrote.figure.kind !== 'amount');
   const score =
     likeness(said, wrote) + (takenBack || couldBeAnything ? ALIKE_ENOUGH : 0);
   return score >= ALIKE_ENOUGH ? score : null;
 }
 
 /** Whether a number that the draft has already used now stands in another's place. */
-export function displaces(
+export const displaces = (
   said: Mention,
   wrote: DraftMention,
   source: Mention,
-): boolean {
-  return likeness(said, wrote) > likeness(source, wrote) + AFFINITY.sameSubject;
-}
+): boolean =>
+  likeness(said, wrote) > likeness(source, wrote) + AFFINITY.sameSubject;
 
 /** How surely a number left over in the draft is about something that the note counted otherwise. */
 export function contradicts(said: Mention, wrote: DraftMention): number | null {
   const counted =
-    isFirm(said) || textAt(said.passage.tokens, said.figure.first) === 'both';
+    isFirm(said) || textAt(said.passage.tokens, said.figure.from) === 'both';
   if (
     !counted ||
     !sameUnit(said, wrote) ||
     said.figure.kind !== wrote.figure.kind
   )
     return null;
-  const subject = affinity(said.context, wrote.context);
+  const subject = affinity(said, wrote);
   return subject >= (wrote.counts ? AFFINITY.sameThing : AFFINITY.sameSubject)
     ? subject
     : null;

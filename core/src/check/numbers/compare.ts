@@ -1,3 +1,4 @@
+import { isOneOf } from '../../quantities/wordSet';
 import { inSmallestUnit, isForeignUnit } from './agreement';
 import { changes, contradicts, displaces } from './changes';
 import { echoes, openLedger } from './ledger';
@@ -27,8 +28,8 @@ export function compare(said: Mention[], wrote: DraftMention[]): Comparison {
   const open = openLedger(said, wrote);
   const noteUnits = new Set(said.map(mention => mention.part.unit));
   const equal = open.settle(
-    pairEqualValues(said, wrote, (one, other) =>
-      isForeignUnit(one, other, noteUnits) ? null : keeps(one, other),
+    pairEqualValues(said, wrote, (one, other, rivals) =>
+      isForeignUnit(one, other, noteUnits) ? null : keeps(one, other, rivals),
     ),
   );
   const converted = open.settle(
@@ -87,7 +88,7 @@ export function compare(said: Mention[], wrote: DraftMention[]): Comparison {
   const moved = new Set(swapped.map(pair => pair.said));
   const inPlace = (pair: Pair): boolean => !moved.has(pair.said);
   const isMeasure = (pair: Pair): boolean =>
-    !['time', 'label'].includes(pair.said.figure.kind);
+    !isOneOf(pair.said.figure.kind, 'time label');
   return {
     kept: [...equal, ...converted, ...again].filter(inPlace),
     changed: [

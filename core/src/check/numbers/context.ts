@@ -1,6 +1,7 @@
 import type { Figure, QuantityKind } from '../../quantities/figure';
 import { phraseList, phraseTable } from '../../quantities/phrases';
-import { textAt, type Run } from '../../quantities/tokens';
+import { thingRun } from '../../quantities/things';
+import { textAt, type Run, type Tokens } from '../../quantities/tokens';
 import {
   endsSentence,
   isContentWord,
@@ -19,15 +20,15 @@ const ROLES = phraseTable<Role>({
   '<old>': `existing|old|current|currently|original|originally|not|was|were|only|quoted|bid|planned|from,
     replace|replacing|swap|remove|specified|allowed|figured|shows|showed, instead of, rather than, in place|lieu of`,
   '<new>':
-    'new|needs|need|needed|wants|want|to|with|install|now|requires|required|should, calls|call for',
+    'new|need~|want+|to|with|install|now|requires|required|should, call+ for',
 });
 const LOCATES = phraseList('in|on|for|at|to the|a|an, in|on|for');
-const TAKES = wordSet('get gets need needs take takes :');
+const TAKES = wordSet('get+ need+ take+ :');
 const PAUSES = wordSet(
   ', and plus but so then + & — - while because whereas both all',
 );
 const EXTENTS = wordSet('wide high tall deep long thick apart');
-const NAMES: QuantityKind[] = ['label', 'ordinal', 'weekday'];
+const NAMES: QuantityKind[] = ['label', 'ordinal'];
 const ROLE_REACH = 3;
 const REACH = 14;
 const WEIGHT = {
@@ -40,7 +41,7 @@ const WEIGHT = {
   faint: 0.1,
 };
 
-interface Scene extends Passage {
+interface Scene extends Pick<Passage, 'tokens' | 'terms'> {
   figureAt: ReadonlyMap<number, Figure>;
 }
 
@@ -51,46 +52,46 @@ interface Item {
   ownsName: boolean;
 }
 
-/** Gives each figure's context. Ask for the figures in their order. */
-export function surroundings(
-  passage: Passage,
+/** The context of each figure, in their order. */
+export function contextsOf(
+  { tokens, terms }: Passage,
   figures: Figure[],
-): (figure: Figure, named: Run) => Context {
+): Context[] {
   const figureAt = new Map<number, Figure>();
   for (const figure of figures) {
-    if (figure.tentative || figure.retracted) continue;
-    for (let at = figure.first; at < figure.next; at++)
-      figureAt.set(at, figure);
+    if (figure.tentative || figure.retracted || figure.kind === 'weekday')
+      continue;
+    for (let at = figure.from; at < figure.to; at++) figureAt.set(at, figure);
   }
-  const { tokens, terms, stretches } = passage;
-  const scene = { tokens, terms, stretches, figureAt };
+  const scene = { tokens, terms, figureAt };
   let last: Item | undefined;
 
-  return (figure, named) => {
+  return figures.map((figure, index) => {
     const context = new Map<string, number>();
-    // A run-on list keeps one order: "5 men saturday 3 men sunday".
+    const named = nameOf(tokens, figure, figures[index + 1]);
+    // A run-on list keeps one order: "14 posts 19 panels 2 gates".
     const listed =
-      last?.figure.kind === figure.kind && last.named.next === figure.first
+      last?.figure.kind === figure.kind && last.named.to === figure.from
         ? last
         : undefined;
     const ownsName = listed?.ownsName ?? ownsItsName(scene, figure, named);
     const thing =
-      named.next > named.first || !last || !sharesItsThing(figure, last)
+      named.to > named.from || !last || !sharesItsThing(figure, last)
         ? named
         : last.named;
-    if (ownsName || named.first > figure.next) {
-      for (let at = thing.first; at < thing.next; at++)
+    if (ownsName || named.from > figure.to) {
+      for (let at = thing.from; at < thing.to; at++)
         raise(context, terms[at], WEIGHT.named);
     }
     if (figure.tentative) return context;
-    if (named.next > named.first) last = { figure, named, ownsName };
+    if (named.to > named.from) last = { figure, named, ownsName };
 
-    const place = LOCATES.at(tokens, named.next)?.next;
-    const subject = TAKES.has(textAt(tokens, figure.first - 1))
-      ? figure.first - 2
+    const place = LOCATES.at(tokens, named.to)?.to;
+    const subject = TAKES.has(textAt(tokens, figure.from - 1))
+      ? figure.from - 2
       : ownsName
         ? undefined
-        : figure.first - 1;
+        : figure.from - 1;
     for (const at of [place, subject]) {
       if (at !== undefined && !figureAt.has(at))
         raise(context, terms[at], WEIGHT.attached);
@@ -99,7 +100,21 @@ export function surroundings(
     spread(scene, context, figure, -1, listed?.ownsName ? WEIGHT.disputed : 1);
     raise(context, roleOf(scene, figure), 1);
     return context;
-  };
+  });
+}
+
+/** The words that name a figure's thing. The "two" of "two 8 ft rods" counts the rods. */
+export function nameOf(
+  tokens: Tokens,
+  figure: Figure,
+  following?: Figure,
+): Run {
+  const sized =
+    figure.kind === 'amount' &&
+    !figure.parts[0]?.unit &&
+    following?.from === figure.to &&
+    !following.tentative;
+  return thingRun(tokens, sized ? following : figure);
 }
 
 function raise(
@@ -118,11 +133,11 @@ function spread(
   step: 1 | -1,
   startingWeight: number,
 ): void {
-  const from = step > 0 ? figure.next : figure.first - 1;
+  const origin = step > 0 ? figure.to : figure.from - 1;
   let weight = startingWeight;
   for (
-    let at = from;
-    Math.abs(at - from) < REACH && weight > WEIGHT.faint;
+    let at = origin;
+    Math.abs(at - origin) < REACH && weight > WEIGHT.faint;
     at += step
   ) {
     const text = textAt(tokens, at);
@@ -138,11 +153,7 @@ function spread(
         joinedTo === figure ||
         (NAMES.includes(other.kind) && other.kind !== figure.kind)
       ) {
-        raise(
-          context,
-          `${other.kind === 'weekday' ? 'day' : '#'}${other.parts.map(part => part.value)}`,
-          weight,
-        );
+        raise(context, `#${other.parts.map(part => part.value)}`, weight);
       }
       if (!joinedTo && (other.kind !== 'label' || figure.kind === 'label'))
         weight *= WEIGHT.pastQuantity;
@@ -161,24 +172,22 @@ function ownsItsName(
   figure: Figure,
   named: Run,
 ): boolean {
-  if (named.first > figure.next || EXTENTS.has(textAt(tokens, named.first)))
+  if (named.from > figure.to || EXTENTS.has(textAt(tokens, named.from)))
     return true;
   const [before, after] = [
-    textAt(tokens, figure.first - 1),
-    textAt(tokens, named.next),
+    textAt(tokens, figure.from - 1),
+    textAt(tokens, named.to),
   ];
   const runsOn =
-    figureAt.has(named.next) ||
-    (figureAt.has(named.next + 1) &&
-      !PAUSES.has(after) &&
-      !endsSentence(after));
+    figureAt.has(named.to) ||
+    (figureAt.has(named.to + 1) && !PAUSES.has(after) && !endsSentence(after));
   const counted =
     !figure.parts[0]?.unit &&
-    isPlural(textAt(tokens, named.next - 1)) &&
+    isPlural(textAt(tokens, named.to - 1)) &&
     !isPlural(before);
   const labelled =
-    (isContentWord(tokens, figure.first - 1) &&
-      !figureAt.has(figure.first - 1)) ||
+    (isContentWord(tokens, figure.from - 1) &&
+      !figureAt.has(figure.from - 1)) ||
     before === after;
   return !runsOn || counted || !labelled;
 }
@@ -192,33 +201,24 @@ function sharesItsThing(figure: Figure, last: Item): boolean {
   return (
     ratio > 0.05 &&
     ratio < 20 &&
-    figure.first - last.named.next < REACH &&
+    figure.from - last.named.to < REACH &&
     (!part.unit || part.unit === earlier.unit)
   );
 }
 
 function roleOf(
   { tokens, figureAt }: Scene,
-  { first }: Figure,
+  { from }: Figure,
 ): Role | undefined {
-  for (let at = first; at > first - ROLE_REACH && !figureAt.has(at - 1); at--) {
+  for (let at = from; at > from - ROLE_REACH && !figureAt.has(at - 1); at--) {
     const role = ROLES.before(tokens, at);
     if (role || isContentWord(tokens, at - 1)) return role?.tag;
   }
   return undefined;
 }
 
-export function withRole(context: Context, role: Role): Context {
-  return new Map([...context].filter(([term]) => !term.startsWith('<'))).set(
+export const withRole = (context: Context, role: Role): Context =>
+  new Map([...context].filter(([term]) => !term.startsWith('<'))).set(
     role,
     WEIGHT.named,
   );
-}
-
-export function affinity(one: Context, other: Context): number {
-  let sum = 0;
-  one.forEach((weight, term) => {
-    sum += weight * (other.get(term) ?? 0);
-  });
-  return sum;
-}

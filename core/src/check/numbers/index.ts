@@ -1,21 +1,16 @@
+import type { Figure } from '../../quantities/figure';
 import { SOUNDALIKES } from '../../quantities/numberWords';
-import { spanOf, textAt } from '../../quantities/tokens';
+import { spanOf, textAt, type Run } from '../../quantities/tokens';
+import { isOneOf } from '../../quantities/wordSet';
 import { checkCaps } from '../boundaries/checkCaps';
-import { groupBy } from '../lists';
 import {
   draftSpan,
+  figuresOf,
   spokenFigures,
   type DraftPassage,
   type Passage,
 } from '../passage';
-import type {
-  DraftCheck,
-  DraftSpan,
-  Finding,
-  FindingKind,
-  Kept,
-  Span,
-} from '../types';
+import type { DraftCheck, Finding, FindingKind, Kept } from '../types';
 import { compare } from './compare';
 import { dropped, invented } from './leftovers';
 import {
@@ -28,123 +23,107 @@ import type { Pair } from './pairing';
 import { priceTest } from './priceTest';
 import { chooserFor } from './readings';
 
-export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
-  const likeliestInDraft = draft.flatMap(field =>
-    field.stretches.flatMap(readings => readings[0]),
-  );
-  const figures = spokenFigures(note, chooserFor(likeliestInDraft));
-  const said = mentionsIn(note, figures);
-  const asInNote = chooserFor(figures);
-  const wrote = draft.flatMap(field =>
-    mentionsIn(
-      field,
-      field.stretches
-        .flatMap(asInNote)
-        .filter(
-          figure =>
-            !(
-              figure.tentative &&
-              SOUNDALIKES.has(textAt(field.tokens, figure.first))
-            ),
-        ),
-    ),
-  );
+interface Fault extends Partial<Pair> {
+  kind: FindingKind;
+}
 
+const RECENT_SPANS = 8;
+
+export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
+  const { said, wrote } = readTogether(note, draft);
   const isPrice = priceTest(said);
+  const mayBeAQuantity = ({ price }: Mention): boolean =>
+    !isOneOf(price?.certainty, 'plain likely');
   const result = compare(
-    said.filter(
-      ({ price }) =>
-        price?.certainty !== 'plain' && price?.certainty !== 'likely',
-    ),
+    said.filter(mayBeAQuantity),
     wrote.filter(mention => !isPrice(mention)),
   );
-  const missing = dropped(result.onlySaid, draft);
-  const carried = new Set(result.kept.map(pair => pair.said));
-  const paired = (kind: 'changed' | 'unit' | 'swapped'): Finding[] =>
-    result[kind].map(pair => finding(kind, pair.said, pair.wrote));
-  const faulted = new Set(
-    [
-      ...missing,
-      ...[...result.changed, ...result.unit, ...result.swapped].map(
-        pair => pair.said,
-      ),
-    ].map(mention => mention.figure),
+
+  const faults: Fault[] = [];
+  for (const mention of wrote.filter(isPrice))
+    faults.push({ kind: 'price', wrote: mention });
+  for (const kind of ['swapped', 'changed', 'unit'] as const) {
+    for (const pair of result[kind]) faults.push({ kind, ...pair });
+  }
+  for (const mention of dropped(result.onlySaid, draft))
+    faults.push({ kind: 'dropped', said: mention });
+  for (const mention of invented(result.onlyWritten, note))
+    faults.push({ kind: 'invented', wrote: mention });
+
+  const faulted = new Set(faults.map(fault => fault.said?.figure));
+  const keptWhole = result.kept.filter(pair => !faulted.has(pair.said.figure));
+  const caps = checkCaps(note, keptWhole);
+  const carried = new Set(result.kept.map(pair => pair.said.figure));
+  const prices = said.filter(
+    ({ price, figure, part }) =>
+      price &&
+      part === figure.parts[0] &&
+      !figure.retracted &&
+      !carried.has(figure) &&
+      !faulted.has(figure),
   );
-  const carriedWhole = result.kept.filter(
-    pair => !faulted.has(pair.said.figure),
-  );
-  const caps = checkCaps(note, carriedWhole);
   return {
-    findings: [
-      ...wrote.filter(isPrice).map(mention => finding('price', null, mention)),
-      ...paired('swapped'),
-      ...paired('changed'),
-      ...paired('unit'),
-      ...missing.map(mention => finding('dropped', mention, null)),
-      ...invented(result.onlyWritten, note).map(mention =>
-        finding('invented', null, mention),
-      ),
-      ...caps.findings,
-    ],
-    kept: [...keptQuantities(carriedWhole), ...caps.kept],
-    prices: said
-      .filter(
-        mention =>
-          mention.price &&
-          isFirm(mention) &&
-          !carried.has(mention) &&
-          mention.part === mention.figure.parts[0],
-      )
-      .map(mention =>
-        spanOf(note.tokens, {
-          first: mention.figure.first,
-          next: mention.price?.next ?? 0,
-        }),
-      ),
+    findings: faults.map(toFinding).concat(caps.findings),
+    kept: keptQuantities(keptWhole).concat(caps.kept),
+    prices: prices.map(mention => spanOf(note.tokens, withItsRate(mention))),
   };
 }
 
+/** Reads each text's ambiguous words in the light of the other. */
+function readTogether(
+  note: Passage,
+  draft: DraftPassage[],
+): { said: Mention[]; wrote: DraftMention[] } {
+  const figures = spokenFigures(
+    note,
+    chooserFor(draft.map(field => figuresOf(field))),
+  );
+  const asInNote = chooserFor([figures]);
+  const wrote: DraftMention[] = [];
+  for (const field of draft) {
+    // A draft is not dictated, so its "to" and "for" mean what they say.
+    const written = figuresOf(field, asInNote).filter(
+      figure =>
+        !(
+          figure.tentative && SOUNDALIKES.has(textAt(field.tokens, figure.from))
+        ),
+    );
+    for (const mention of mentionsIn(field, written)) wrote.push(mention);
+  }
+  return { said: mentionsIn(note, figures), wrote };
+}
+
 function keptQuantities(pairs: Pair[]): Kept[] {
-  const shown = pairs.filter(
-    ({ said, wrote }) =>
-      !said.figure.retracted && (isFirm(said) || isFirm(wrote)),
-  );
-  return [...groupBy(shown, pair => pair.said.figure).values()].flatMap(
-    group => {
-      const places = new Map(
-        group.map(({ wrote }) => [
-          wrote.figure,
-          draftSpan(wrote.passage, wrote.figure),
-        ]),
-      );
-      return group[0]
-        ? [
-            {
-              kind: 'quantity',
-              note: inNote(group[0].said),
-              draft: [...places.values()],
-            },
-          ]
-        : [];
-    },
-  );
+  const kept = new Map<Figure, Kept>();
+  for (const { said, wrote } of pairs) {
+    if (said.figure.retracted || !(isFirm(said) || isFirm(wrote))) continue;
+    const entry: Kept = kept.get(said.figure) ?? {
+      kind: 'quantity',
+      note: spanOf(said.passage.tokens, said.figure),
+      draft: [],
+    };
+    const span = draftSpan(wrote.passage, wrote.figure);
+    // The sides of one size share a span.
+    if (
+      !entry.draft
+        .slice(-RECENT_SPANS)
+        .some(
+          ({ field, start }) => field === span.field && start === span.start,
+        )
+    )
+      entry.draft.push(span);
+    kept.set(said.figure, entry);
+  }
+  return [...kept.values()];
 }
 
-function finding(
-  kind: FindingKind,
-  said: Mention | null,
-  wrote: DraftMention | null,
-): Finding {
-  return { kind, note: said && inNote(said), draft: wrote && inDraft(wrote) };
-}
+const toFinding = ({ kind, said, wrote }: Fault): Finding => ({
+  kind,
+  note: said ? spanOf(said.passage.tokens, said.figure) : null,
+  draft: wrote ? draftSpan(wrote.passage, withItsRate(wrote)) : null,
+});
 
-function inNote({ passage, figure }: Mention): Span {
-  return spanOf(passage.tokens, figure);
-}
-
-function inDraft({ passage, figure, price }: DraftMention): DraftSpan {
-  return draftSpan(passage, {
-    first: figure.first,
-    next: price?.next ?? figure.next,
-  });
-}
+const withItsRate = ({ figure, price }: Mention): Run => ({
+  from: figure.from,
+  to: price?.to ?? figure.to,
+});

@@ -38,7 +38,7 @@ export function echoes<Each extends Mention>(
   );
   const found = new Map<Each, Pair>();
   for (const mention of mentions) {
-    const position = mention.part.first / mention.passage.tokens.length;
+    const position = mention.part.from / mention.passage.tokens.length;
     const pair = nearby(byValue.get(keyOf(mention)) ?? [], position).find(
       each => saysAgain(mention, each),
     );

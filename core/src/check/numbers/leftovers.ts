@@ -1,5 +1,5 @@
 import { findPhrases, phraseList } from '../../quantities/phrases';
-import { textAt } from '../../quantities/tokens';
+import { hasAt, textAt } from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
 import { wordSet } from '../../quantities/wordSet';
 import { termsIn, type Passage } from '../passage';
@@ -10,7 +10,7 @@ import { plausible, type Pair } from './pairing';
 
 const SINGLES_OUT = wordSet('a an another the this that');
 const SHARES = wordSet('each both apiece');
-const SPANS_OF_DAYS = phraseList('weekend|weekends|wknd|weekday|weekdays, m f');
+const SPANS_OF_DAYS = phraseList('weekend+|wknd|weekday+, m f');
 const NAME_REACH = 5;
 const ENUMERATION_REACH = 16;
 
@@ -27,21 +27,23 @@ export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
   )
     return true;
   if (
-    /^(the|those|these|all|that)$/.test(
-      textAt(mention.passage.tokens, mention.figure.first - 1),
+    hasAt(
+      mention.passage.tokens,
+      mention.figure.from - 1,
+      'the those these all that',
     )
   )
     return true;
   // "Two coats on the walls and ceiling".
   const following = wrote.passage.tokens.slice(
-    wrote.figure.next,
-    wrote.figure.next + NAME_REACH,
+    wrote.figure.to,
+    wrote.figure.to + NAME_REACH,
   );
   return (
     following.some(token => SHARES.has(token.text)) ||
     (!mention.counts &&
-      mention.thing.some(term => wrote.context.has(term)) &&
-      textAt(mention.passage.tokens, mention.figure.next) !== 'of')
+      mention.thing.some(term => wrote.context().has(term)) &&
+      textAt(mention.passage.tokens, mention.figure.to) !== 'of')
   );
 }
 
@@ -60,8 +62,10 @@ export function repeats(mention: DraftMention, { said, wrote }: Pair): boolean {
     mention.passage === wrote.passage &&
     mention.thing.length > 0 &&
     overlap(mention.thing, [...said.thing, ...wrote.thing]) === 0 &&
-    !/^(the|those|these|all)$/.test(
-      textAt(mention.passage.tokens, mention.figure.first - 1),
+    !hasAt(
+      mention.passage.tokens,
+      mention.figure.from - 1,
+      'the those these all',
     ) &&
     said.thing.length > 0;
   return (
@@ -70,63 +74,54 @@ export function repeats(mention: DraftMention, { said, wrote }: Pair): boolean {
 }
 
 /** "One valve" says no more than "a valve". */
-export function isJustOne({ part, figure }: Mention): boolean {
-  return (
-    part.value === 1 &&
-    figure.kind === 'amount' &&
-    (!part.unit || dimensionOf(part.unit) === 'pack')
-  );
-}
+export const isJustOne = ({ part, figure }: Mention): boolean =>
+  part.value === 1 &&
+  figure.kind === 'amount' &&
+  (!part.unit || dimensionOf(part.unit) === 'pack');
 
 /** The terms that a text names as single things: "a glass shelf". */
-function singleThings(passages: Passage[]): Set<string> {
-  return new Set(
+const singleThings = (passages: Passage[]): Set<string> =>
+  new Set(
     passages.flatMap(passage =>
       passage.tokens.flatMap((token, at) => {
         if (!SINGLES_OUT.has(token.text)) return [];
         const named = passage.tokens.slice(at + 1, at + 1 + NAME_REACH);
         const plural = named.findIndex(each => /[^s]s$/.test(each.text));
         return termsIn(passage, {
-          first: at + 1,
-          next: at + 1 + (plural < 0 ? NAME_REACH : plural - 1),
+          from: at + 1,
+          to: at + 1 + (plural < 0 ? NAME_REACH : plural - 1),
         });
       }),
     ),
   );
-}
 
 /** A number that a writer adds for the grammar's sake: "the two rooms", "a second visit". */
 function onlyRefersBack({ figure, part, passage }: DraftMention): boolean {
-  if (
-    part.value === 1 &&
-    part.unit === 'coat' &&
-    figure.next - figure.first > 2
-  )
+  if (part.value === 1 && part.unit === 'coat' && figure.to - figure.from > 2)
     return true;
   if (figure.kind === 'ordinal') {
     const enumerates = passage.tokens
-      .slice(Math.max(0, figure.first - ENUMERATION_REACH), figure.first)
+      .slice(Math.max(0, figure.from - ENUMERATION_REACH), figure.from)
       .some(token => token.text === 'first');
     return (
       enumerates ||
       (part.value === 2 &&
-        textAt(passage.tokens, figure.first - 1) === 'a' &&
-        textAt(passage.tokens, figure.next) !== 'coat')
+        textAt(passage.tokens, figure.from - 1) === 'a' &&
+        textAt(passage.tokens, figure.to) !== 'coat')
     );
   }
   return (
     part.value === 2 &&
     !part.unit &&
     figure.kind === 'amount' &&
-    /^(the|these)$/.test(textAt(passage.tokens, figure.first - 1)) &&
-    passage.tokens[figure.next]?.gap !== 'hyphen' &&
+    hasAt(passage.tokens, figure.from - 1, 'the these') &&
+    passage.tokens[figure.to]?.gap !== 'hyphen' &&
     passage.field !== 'scope'
   );
 }
 
-export function addsNothing(mention: DraftMention): boolean {
-  return isJustOne(mention) || onlyRefersBack(mention);
-}
+export const addsNothing = (mention: DraftMention): boolean =>
+  isJustOne(mention) || onlyRefersBack(mention);
 
 /** Of the numbers that only the note has, those that a reader would miss. */
 export function dropped(onlySaid: Mention[], draft: Passage[]): Mention[] {

@@ -3,8 +3,7 @@ import { textAt } from '../../quantities/tokens';
 import { groupBy, nearby } from '../lists';
 import { overlap } from '../terms';
 import { sameUnit, unitsAgree } from './agreement';
-import { affinity } from './context';
-import { isFirm, type DraftMention, type Mention } from './mentions';
+import { affinity, isFirm, type DraftMention, type Mention } from './mentions';
 import { valueKey } from './readings';
 
 export interface Pair {
@@ -12,7 +11,12 @@ export interface Pair {
   wrote: DraftMention;
 }
 
-export type Scorer = (said: Mention, wrote: DraftMention) => number | null;
+/** Without `rivals`, any score but null will do. */
+export type Scorer = (
+  said: Mention,
+  wrote: DraftMention,
+  rivals?: boolean,
+) => number | null;
 
 /** Pairs mentions one to one, best score first. A null score forbids a pair. */
 export function pairUp(
@@ -20,14 +24,16 @@ export function pairUp(
   wrote: DraftMention[],
   score: Scorer,
 ): Pair[] {
+  if (wrote.length === 0) return [];
   const candidates: (Pair & { score: number })[] = [];
   said.forEach((one, index) => {
     for (const other of nearby(wrote, index / said.length)) {
-      const scored = score(one, other);
+      const scored = score(one, other, said.length + wrote.length > 2);
       if (scored !== null)
         candidates.push({ said: one, wrote: other, score: scored });
     }
   });
+  if (candidates.length < 2) return candidates;
   const taken = new Set<Mention>();
   return candidates
     .sort((a, b) => b.score - a.score)
@@ -39,9 +45,8 @@ export function pairUp(
     );
 }
 
-export function keyOf({ figure, part }: Mention): number {
-  return figure.kind === 'weekday' ? -part.value : valueKey(part.value);
-}
+export const keyOf = ({ figure, part }: Mention): number =>
+  figure.kind === 'weekday' ? -part.value : valueKey(part.value);
 
 export function pairEqualValues(
   said: Mention[],
@@ -49,20 +54,29 @@ export function pairEqualValues(
   score: Scorer,
   key: (mention: Mention) => unknown = keyOf,
 ): Pair[] {
+  if (said.length === 0 || wrote.length === 0) return [];
   const written = groupBy(wrote, key);
-  return [...groupBy(said, key)].flatMap(([value, group]) =>
-    pairUp(group, written.get(value) ?? [], score),
-  );
+  const pairs: Pair[] = [];
+  groupBy(said, key).forEach((group, value) => {
+    for (const pair of pairUp(group, written.get(value) ?? [], score))
+      pairs.push(pair);
+  });
+  return pairs;
 }
 
 /** How well the draft's mention carries the note's, given that their values are equal. */
-export function keeps(said: Mention, wrote: DraftMention): number | null {
+export function keeps(
+  said: Mention,
+  wrote: DraftMention,
+  rivals = true,
+): number | null {
   if (
     !unitsAgree(said, wrote) ||
     !plausible(said, wrote) ||
     !plausible(wrote, said)
   )
     return null;
+  if (!rivals) return 0;
   return (
     likeness(said, wrote) +
     (isFirm(said) && !said.price ? 20 : 0) +
@@ -71,23 +85,20 @@ export function keeps(said: Mention, wrote: DraftMention): number | null {
 }
 
 /** How alike two mentions are in all but their values. */
-export function likeness(said: Mention, wrote: DraftMention): number {
-  return (
-    (sameUnit(said, wrote) ? (said.part.unit ? 8 : 1) : 0) +
-    (said.figure.kind === wrote.figure.kind
-      ? said.figure.kind === 'amount'
-        ? 2
-        : 6
-      : 0) +
-    (wrote.passage.field === 'scope' ? 0.5 : 0) +
-    Math.min(6, affinity(said.context, wrote.context))
-  );
-}
+export const likeness = (said: Mention, wrote: DraftMention): number =>
+  (sameUnit(said, wrote) ? (said.part.unit ? 8 : 1) : 0) +
+  (said.figure.kind === wrote.figure.kind
+    ? said.figure.kind === 'amount'
+      ? 2
+      : 6
+    : 0) +
+  (wrote.passage.field === 'scope' ? 0.5 : 0) +
+  Math.min(6, affinity(said, wrote));
 
 /** A "to" or a "both" stands for a number only beside the same thing. */
 export function plausible(one: Mention, other: Mention): boolean {
   if (!one.figure.tentative) return true;
-  if (!SOUNDALIKES.has(textAt(one.passage.tokens, one.figure.first))) {
+  if (!SOUNDALIKES.has(textAt(one.passage.tokens, one.figure.from))) {
     if (one.figure.kind === 'ordinal' && other.figure.kind === 'amount')
       return false;
     return (
@@ -101,5 +112,5 @@ export function plausible(one: Mention, other: Mention): boolean {
         (one.thing.length === 0 &&
           ((!other.part.unit && !other.counts) ||
             other.figure.kind === 'time' ||
-            textAt(one.passage.tokens, one.figure.next) === 'of'));
+            textAt(one.passage.tokens, one.figure.to) === 'of'));
 }

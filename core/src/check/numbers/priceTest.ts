@@ -1,6 +1,7 @@
 import { isApiece } from '../../quantities/prices';
 import { textAt } from '../../quantities/tokens';
-import { wordSet } from '../../quantities/wordSet';
+import { dimensionOf, readUnitName } from '../../quantities/units';
+import { isOneOf, wordSet } from '../../quantities/wordSet';
 import { isFirm, type DraftMention, type Mention } from './mentions';
 import { keyOf } from './pairing';
 
@@ -8,6 +9,7 @@ const LEADS_TO_A_SUM = wordSet(
   'for at ( : , — - about approximately around roughly',
 );
 const SMALLEST_SUM = 20;
+const SMALLEST_RATE = 5;
 
 /** A draft's number is a price if it is plainly money, or is the price that the note named. */
 export function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
@@ -26,39 +28,48 @@ export function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
     const spoken = named.get(keyOf(wrote));
     if (quantities.has(keyOf(wrote)))
       return spoken !== undefined && isRate(wrote);
-    const lead = textAt(wrote.passage.tokens, wrote.figure.first - 1);
-    const cued =
-      written === 'likely' || (written === 'possible' && isBare(wrote));
-    switch (spoken) {
-      case undefined:
-        return (
-          isRate(wrote) &&
-          (written === 'likely' || lead === 'at') &&
-          !wrote.part.unit
-        );
-      case 'plain':
-      case 'likely':
-        return isBare(wrote) || written !== undefined;
-      default:
-        return (
-          wrote.part.value >= SMALLEST_SUM &&
-          (cued ||
-            isRate(wrote) ||
-            (isBare(wrote) &&
-              (lead === 'for' ||
-                (spoken === 'possible' && LEADS_TO_A_SUM.has(lead))))) &&
-          !(wrote.part.unit && weighs)
-        );
-    }
+    if (!spoken)
+      return (
+        isRate(wrote) &&
+        (written === 'likely' || leadOf(wrote) === 'at') &&
+        !wrote.part.unit
+      );
+    if (spoken === 'plain' || spoken === 'likely')
+      return isBare(wrote) || written !== undefined;
+    return !(wrote.part.unit && weighs) && bearsOutAPrice(wrote, spoken);
   };
 }
 
-function isRate({ price, figure, passage }: Mention): boolean {
+/** Whether the draft treats as money a number that the note may have meant as a price. */
+function bearsOutAPrice(
+  wrote: DraftMention,
+  spoken: 'possible' | 'unexplained',
+): boolean {
+  const lead = leadOf(wrote);
+  if (wrote.part.value < SMALLEST_SUM) {
+    const per =
+      readUnitName(wrote.passage.tokens, wrote.figure.to + 1)?.unit ?? null;
+    return (
+      isRate(wrote) &&
+      wrote.part.value >= SMALLEST_RATE &&
+      isOneOf(lead, 'at is') &&
+      isOneOf(dimensionOf(per), 'length area duration')
+    );
+  }
+  if (isRate(wrote) || wrote.price?.certainty === 'likely') return true;
   return (
-    price !== null &&
-    (price.next > figure.next || isApiece(passage.tokens, figure))
+    isBare(wrote) &&
+    (wrote.price?.certainty === 'possible' ||
+      lead === 'for' ||
+      (spoken === 'possible' && LEADS_TO_A_SUM.has(lead)))
   );
 }
+
+const leadOf = ({ passage, figure }: Mention): string =>
+  textAt(passage.tokens, figure.from - 1);
+
+const isRate = ({ price, figure, passage }: Mention): boolean =>
+  price !== null && (price.to > figure.to || isApiece(passage.tokens, figure));
 
 /** A number of nothing, or of pounds. */
 function isBare(mention: Mention): boolean {

@@ -1,37 +1,37 @@
-import type { Figure, Part, Reading, Readings } from '../../quantities/figure';
+import type { Figure, Reading, Readings } from '../../quantities/figure';
 
 /** Equal for equal values, whatever rounding the reading left. */
-export function valueKey(value: number): number {
-  return Math.round(value * 1000);
-}
+export const valueKey = (value: number): number => Math.round(value * 1000);
 
 /** Picks, from the ways to read ambiguous words, the one that the other text bears out. */
 export function chooserFor(
-  otherText: Figure[],
+  otherTexts: Figure[][],
 ): (readings: Readings) => Reading {
   const values = new Set<number>();
   const dated = new Set<number>();
-  for (const figure of otherText) {
-    if (figure.tentative || figure.kind === 'weekday') continue;
-    for (const part of figure.parts) {
-      values.add(valueKey(part.value));
-      if (isWhen(figure)) dated.add(valueKey(part.value));
+  for (const figures of otherTexts) {
+    for (const figure of figures) {
+      if (figure.tentative || figure.kind === 'weekday') continue;
+      for (const part of figure.parts) {
+        values.add(valueKey(part.value));
+        if (isWhen(figure)) dated.add(valueKey(part.value));
+      }
     }
   }
-  const borneOut = (reading: Reading, index: number): boolean =>
-    reading.every(
-      figure =>
-        figure.tentative ||
-        figure.parts.every((part: Part) =>
-          (index > 0 && isWhen(figure) ? dated : values).has(
-            valueKey(part.value),
-          ),
-        ),
-    );
+  // A less likely reading as a time or a date needs a time or a date to bear it out.
   return readings =>
-    (readings.length > 1 && readings.find(borneOut)) || readings[0];
+    (readings.length > 1 &&
+      readings.find((reading, index) =>
+        reading.every(figure => {
+          const known = index > 0 && isWhen(figure) ? dated : values;
+          return (
+            figure.tentative ||
+            figure.parts.every(part => known.has(valueKey(part.value)))
+          );
+        }),
+      )) ||
+    readings[0];
 }
 
-function isWhen({ kind }: Figure): boolean {
-  return kind === 'time' || kind === 'date';
-}
+const isWhen = ({ kind }: Figure): boolean =>
+  kind === 'time' || kind === 'date';

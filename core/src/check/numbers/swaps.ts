@@ -1,8 +1,8 @@
 import { groupBy, nearby } from '../lists';
 import { isPlaceTerm } from '../terms';
 import { sameUnit, unitsAgree } from './agreement';
-import { affinity, type Role } from './context';
-import type { Mention } from './mentions';
+import type { Role } from './context';
+import { affinity, type Mention } from './mentions';
 import { keyOf, type Pair } from './pairing';
 
 // Unlike quantities seldom trade places, so they need more evidence.
@@ -11,6 +11,7 @@ const CLEAR_LEAD = 0.45;
 
 /** The pairs whose values have traded places, each now paired by what it is said of. */
 export function findSwaps(pairs: Pair[]): Pair[] {
+  if (pairs.length < 2) return [];
   // A unit or a room that is named twice has no one place to be in.
   const byValue = groupBy(pairs, pair => keyOf(pair.said));
   const ordered = pairs
@@ -19,7 +20,7 @@ export function findSwaps(pairs: Pair[]): Pair[] {
         pair.wrote.figure.kind !== 'label' ||
         byValue.get(keyOf(pair.said))?.length === 1,
     )
-    .sort((a, b) => a.said.part.first - b.said.part.first);
+    .sort((a, b) => a.said.part.from - b.said.part.from);
   const swapped = new Set<Pair>();
   return ordered.flatMap((one, index) => {
     if (swapped.has(one)) return [];
@@ -47,7 +48,7 @@ function traded(one: Pair, other: Pair): boolean {
   const countAndSize =
     one.said.counts ||
     other.said.counts ||
-    one.said.figure.next === other.said.figure.first;
+    one.said.figure.to === other.said.figure.from;
   if (unitsCross && countAndSize && !sameUnit(one.said, other.said))
     return true;
   return (
@@ -75,9 +76,10 @@ function couldTrade(one: Pair, other: Pair): boolean {
 
 /** The old size told in the reason, and the new one in the scope. */
 function keptTheirRoles(one: Pair, other: Pair): boolean {
-  const went = (from: Role, to: Role): boolean =>
+  const went = (origin: Role, target: Role): boolean =>
     [one, other].some(
-      ({ said, wrote }) => said.context.has(from) && wrote.context.has(to),
+      ({ said, wrote }) =>
+        said.context().has(origin) && wrote.context().has(target),
     );
   return (
     one.wrote.passage !== other.wrote.passage &&
@@ -96,7 +98,7 @@ function wordsCross(one: Pair, other: Pair): boolean {
     kind === other.wrote.figure.kind && (kind === 'time' || oneUnit);
   if (alike && tookPlaceOf(one, other) && tookPlaceOf(other, one)) return true;
   const fit = (said: Pair, wrote: Pair): number =>
-    affinity(said.said.context, wrote.wrote.context);
+    affinity(said.said, wrote.wrote);
   return (
     fit(one, other) + fit(other, one) - fit(one, one) - fit(other, other) >
     (alike ? MARGIN.alike : MARGIN.unlike)
@@ -106,8 +108,9 @@ function wordsCross(one: Pair, other: Pair): boolean {
 /** Whether a place that clearly had one quantity in the note clearly has the other in the draft. */
 function tookPlaceOf(one: Pair, other: Pair): boolean {
   const leads = (term: string, near: Mention, far: Mention): boolean =>
-    (near.context.get(term) ?? 0) - (far.context.get(term) ?? 0) > CLEAR_LEAD;
-  return [...one.said.context.keys()].some(
+    (near.context().get(term) ?? 0) - (far.context().get(term) ?? 0) >
+    CLEAR_LEAD;
+  return [...one.said.context().keys()].some(
     term =>
       isPlaceTerm(term) &&
       leads(term, one.said, other.said) &&
