@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, useTheme, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -36,6 +37,8 @@ export function Notice({
   action,
   children,
 }: Props): ReactElement {
+  // A neutral notice is part of the page, and may hold the private note.
+  useAnnouncement(tone === 'neutral' ? undefined : (title ?? text));
   const { ground } = useTheme().tones[tone];
   return (
     <Row

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, useTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const useStyles = themedStyles(({ tones }) => ({
   empty: {
@@ -54,6 +55,7 @@ export function EmptyState({
 }
 
 export function Waiting({ label }: { label: string }): ReactElement {
+  useAnnouncement(label);
   const styles = useStyles();
   return (
     <Row role="status" aria-live="polite" style={styles.waiting}>

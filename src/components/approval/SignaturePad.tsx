@@ -122,6 +122,7 @@ export function SignaturePad({
       <GestureDetector gesture={pen}>
         <View
           role="img"
+          accessible
           aria-label={t('sign.pad')}
           collapsable={false}
           style={StyleSheet.absoluteFill}

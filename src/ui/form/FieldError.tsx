@@ -1,6 +1,7 @@
 import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { FormContext } from './FormContext';
 
 export function FieldError({
@@ -9,6 +10,7 @@ export function FieldError({
   message: string | undefined;
 }): ReactElement | null {
   const host = use(FormContext);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View

@@ -7,6 +7,7 @@ import { Text } from '../Text';
 import { fonts, radius, size, space, themedStyles, useTheme } from '../theme';
 import { FieldError } from './FieldError';
 import { FormContext } from './FormContext';
+import { useOwnText } from './useOwnText';
 
 const VERBATIM = { autoCorrect: false, spellCheck: false } as const;
 
@@ -84,10 +85,6 @@ export interface TextFieldProps extends Pick<
   tall?: boolean;
 }
 
-/**
- * The input keeps its own text, because writing to it would end dictation or move the caret.
- * A `value` that differs from what was typed replaces it only once the user has left the field.
- */
 export function TextField({
   label,
   hideLabel,
@@ -105,18 +102,7 @@ export function TextField({
   const { colors } = useTheme();
   const host = use(FormContext);
   const [focused, setFocused] = useState(false);
-  const [shown, setShown] = useState({
-    generation: 0,
-    initial: value,
-    typed: value,
-  });
-  if (!focused && value.trim() !== shown.typed.trim()) {
-    setShown({
-      generation: shown.generation + 1,
-      initial: value,
-      typed: value,
-    });
-  }
+  const shown = useOwnText(value, focused);
 
   const box = useRef<View>(null);
   const keypad = kind === 'number' || kind === 'phone';
@@ -156,7 +142,7 @@ export function TextField({
             tall && styles.tall,
           ]}
           onChangeText={typed => {
-            setShown(current => ({ ...current, typed }));
+            shown.noteTyped(typed);
             onChangeText(typed);
           }}
           onFocus={() => setFocused(true)}

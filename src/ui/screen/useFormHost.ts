@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import {
   Keyboard,
+  Platform,
   type View,
   type ScrollView,
   type ScrollViewProps,
@@ -26,7 +27,7 @@ export function useFormHost(attempts: number): FormScrolling {
   const [keyboardOpen, setKeyboardOpen] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewport = useRef({ top: 0, height: 0 });
+  const viewport = useRef({ top: 0, height: 0, contentHeight: 0 });
   const focusedField = useRef<View>(null);
   const errors = useRef(new Set<View>());
 
@@ -55,10 +56,14 @@ export function useFormHost(attempts: number): FormScrolling {
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', () => setKeyboardOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setKeyboardOpen(false)),
+      Keyboard.addListener('keyboardDidHide', () => {
+        setKeyboardOpen(false);
+        // Android's Back hides the keypad but leaves the focus, and with it the Done bar.
+        if (keypadOpen && Platform.OS === 'android') Keyboard.dismiss();
+      }),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
+  }, [keypadOpen]);
 
   useEffect(() => {
     const content = contentRef.current;
@@ -74,16 +79,18 @@ export function useFormHost(attempts: number): FormScrolling {
     }
   }, [attempts]);
 
-  function revealFocusedField(): void {
-    if (!contentRef.current) return;
+  /** The caret can be anywhere in a field taller than the view, so that one moves only by the room lost. */
+  function revealFocusedField(roomLost: number): void {
+    if (roomLost <= 0 || !contentRef.current) return;
     focusedField.current?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
         const y = Math.min(
-          top,
+          Math.max(top, viewport.current.top + roomLost),
           top + height + ROOM_BELOW_FIELD - viewport.current.height,
         );
-        if (y > viewport.current.top) scrollRef.current?.scrollTo({ y });
+        if (y > viewport.current.top)
+          scrollRef.current?.scrollTo({ y, animated: false });
       },
     );
   }
@@ -101,9 +108,15 @@ export function useFormHost(attempts: number): FormScrolling {
         viewport.current.top = nativeEvent.contentOffset.y;
       },
       onLayout({ nativeEvent: { layout } }) {
-        const shrank = layout.height < viewport.current.height;
+        const lost = viewport.current.height - layout.height;
         viewport.current.height = layout.height;
-        if (shrank) revealFocusedField();
+        revealFocusedField(lost);
+      },
+      // A note that grows under dictation is followed line by line.
+      onContentSizeChange(_width, height) {
+        const growth = height - viewport.current.contentHeight;
+        viewport.current.contentHeight = height;
+        revealFocusedField(growth);
       },
     },
   };
