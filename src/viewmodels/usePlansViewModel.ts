@@ -113,6 +113,7 @@ export function usePlansViewModel(noteId: string | undefined): PlansViewModel {
         ? offer.tier === picked
         : MONTHLY_DRAFTS[offer.tier] > MONTHLY_DRAFTS[tier],
     ) ?? onSale.at(-1);
+  const move = chosen ? moveTo(chosen.tier, { tier, nextTier }) : null;
   const report = task.result === 'cancelled' ? undefined : task.result;
 
   return {
@@ -123,13 +124,16 @@ export function usePlansViewModel(noteId: string | undefined): PlansViewModel {
     offers: onSale,
     reload: () => setOffers(null),
     choose: setPicked,
-    move: chosen ? moveTo(chosen.tier, { tier, nextTier }) : null,
+    move,
     busy: task.busy,
     report: risen ? 'granted' : report,
     buy() {
       if (!chosen) return;
       setPicked(chosen.tier);
-      transact(() => dispatch(buyTier(chosen.tier)));
+      // Google Play undoes a cancellation or a downgrade only on its own page.
+      if (move === 'keep' && billing.store === 'google')
+        void follow(billing.manage());
+      else transact(() => dispatch(buyTier(chosen.tier)));
     },
     restore: () => transact(() => dispatch(restorePurchases())),
     manage: () => follow(billing.manage()),

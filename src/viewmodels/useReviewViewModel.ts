@@ -42,6 +42,14 @@ export function useReviewViewModel(
   const [attempts, setAttempts] = useState(0);
   const check = useMemo(() => checkDraft(roughNote, draft), [roughNote, draft]);
 
+  const askToReplace = (): Promise<boolean> =>
+    ask({
+      title: t('review.replaceTitle'),
+      body: t('review.replaceBody'),
+      confirmLabel: t('review.replaceConfirm'),
+      cancelLabel: t('app.cancel'),
+    });
+
   return {
     check,
     editing,
@@ -58,7 +66,7 @@ export function useReviewViewModel(
           aiDraft: { ...draft, [field]: text.slice(0, LONGEST_KEPT_INPUT) },
         }),
       ),
-    accept() {
+    async accept() {
       const wording: Partial<Draft> = {};
       for (const field of draftSchema.keyof().options) {
         wording[field] = readField(field, draft[field]).value;
@@ -67,7 +75,10 @@ export function useReviewViewModel(
           return setAttempts(attempts + 1);
         }
       }
-      dispatch(fillFields(id, wording));
+      if (ticket.scope !== '' && !(await askToReplace())) return;
+      dispatch(
+        fillFields(id, { ...wording, reason: wording.reason || ticket.reason }),
+      );
       void dispatch(editLocalWork(id, { aiDraft: null }));
       show(id, 'Editor');
     },

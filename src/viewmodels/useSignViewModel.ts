@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   formatMoney,
   isSignature,
@@ -9,6 +10,7 @@ import {
 } from '@sayslip/core';
 import { useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsk } from '../context/dialog';
 import { readField } from '../models/fields';
 import { useAppSelector } from '../store/hooks';
 import { useSaveApproval } from './shared/useSaveApproval';
@@ -40,6 +42,21 @@ export function useSignViewModel(opened: Ticket): SignViewModel {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [tried, setTried] = useState(false);
   const saving = useSaveApproval(ticket);
+  const navigation = useNavigation();
+  const ask = useAsk();
+
+  // Android takes a stroke from the screen's edge for Back. A reset is our own move on to Share.
+  usePreventRemove(isSignature(strokes), async ({ data: { action } }) => {
+    const question = {
+      title: t('sign.leaveTitle'),
+      body: t('sign.leaveBody'),
+      confirmLabel: t('sign.leave'),
+      cancelLabel: t('sign.stay'),
+      destructive: true,
+    };
+    if (action.type === 'RESET' || (await ask(question)))
+      navigation.dispatch(action);
+  });
 
   function inkProblem(): string | undefined {
     if (!isSignature(strokes)) return t('problems.needsSignature');

@@ -43,6 +43,16 @@ test.describe('with a ticket ready', () => {
     await expect(app.text('Sign in the box first.')).toBeVisible();
   });
 
+  test('going back asks before a signature is thrown away', async ({ app }) => {
+    await app.tap('Sign');
+    await app.scribble();
+    await app.tap('Back');
+    await app.answer('Keep signing');
+    await app.tap('Back');
+    await app.answer('Leave');
+    await expect(app.heading('Approval')).toBeVisible();
+  });
+
   test('half a signature, a rotation and the other half make one undistorted signature', async ({
     app,
     page,

@@ -231,3 +231,18 @@ test('lines are offered from the note, offline, and the money is checked against
     app.text('The scope says 12 h of labor, but the lines add up to 30 h.'),
   ).toBeVisible();
 });
+
+test('a draft asks before it replaces typed wording, and never blanks a reason', async ({
+  app,
+}) => {
+  await app.startNote('Move three outlets higher');
+  await app.tap('Write it myself');
+  await app.fill('Scope', 'My own words.');
+  await app.fill('Reason', 'The tile is taller.');
+  await app.tap('Edit note');
+  await app.askForFirstDraft();
+  await app.tap('Accept');
+  await app.answer('Replace');
+  await expect(app.field('Scope')).toHaveValue(/three outlets/);
+  await expect(app.field('Reason')).toHaveValue('The tile is taller.');
+});

@@ -61,6 +61,10 @@ export const drafting = {
     doneEditing: 'Done editing',
     accept: 'Accept',
     acceptAnyway: 'Accept anyway',
+    replaceTitle: 'Replace the ticket’s wording?',
+    replaceBody:
+      'This draft takes the place of what is written there now. Lines and photos stay.',
+    replaceConfirm: 'Replace',
     discard: 'Discard',
     discardTitle: 'Discard this draft?',
     discardBody:

@@ -20,6 +20,9 @@ export type PurchaseOutcome = Verdict | 'pending' | 'cancelled' | 'storeFailed';
 const verify =
   (purchase: Purchase): Thunk<Promise<Verdict>> =>
   async (dispatch, _getState, { api, devices: { billing } }) => {
+    // If finishing fails the store hands the purchase over again, and the plan is granted already.
+    const finish = (): Promise<void> =>
+      billing.finish(purchase).catch(() => {});
     try {
       const entitlement = await verifyReceipt(
         api,
@@ -29,13 +32,15 @@ const verify =
       dispatch(
         updatePlan({ allowance: entitlement.monthlyAllowance }, entitlement),
       );
-      // If finishing fails the store hands the purchase over again, and the plan is granted already.
-      await billing.finish(purchase).catch(() => {});
+      await finish();
       return entitlement.tier === 'free' ? 'notLive' : 'granted';
     } catch (error) {
       const refusal = refusalOf(error);
       if (!refusal || !isFinal(refusal)) return 'unconfirmed';
-      return refusal.code === 'receipt_owned' ? 'otherAccount' : 'refused';
+      if (refusal.code !== 'receipt_owned') return 'refused';
+      // The server has granted it to its owner. Left unfinished, it would be held even after it lapses.
+      await finish();
+      return 'otherAccount';
     }
   };
 
