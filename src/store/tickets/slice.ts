@@ -15,6 +15,8 @@ interface Changes {
   summaries: TicketSummary[];
   tickets?: Ticket[];
   removedIds?: string[];
+  /** Nothing listed is replaced or removed. */
+  allNew?: boolean;
 }
 
 const initialState: TicketsState = {
@@ -31,7 +33,7 @@ function newestFirst(a: TicketSummary, b: TicketSummary): number {
 
 function merge(
   list: readonly TicketSummary[],
-  { summaries, removedIds = [] }: Changes,
+  { summaries, removedIds = [], allNew }: Changes,
 ): TicketSummary[] {
   const [only] = summaries;
   // Typing changes one ticket in place, which needs no pass over years of them.
@@ -39,6 +41,15 @@ function merge(
     const place = list.findIndex(summary => summary.id === only.id);
     if (list[place]?.createdAt === only.createdAt)
       return Object.assign([...list], { [place]: only });
+  }
+  // A first sync brings page after page of tickets that are newer than all those listed.
+  const [newest] = list;
+  if (
+    allNew &&
+    newest &&
+    summaries.every(summary => newestFirst(summary, newest) < 0)
+  ) {
+    return [...summaries].sort(newestFirst).concat(list);
   }
   const replaced = new Set([
     ...removedIds,

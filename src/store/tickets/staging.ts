@@ -11,6 +11,8 @@ export const stageTickets =
   (dispatch, getState, { disk }) => {
     if (tickets.length + removedIds.length === 0) return;
     const listed = getState().tickets.summaries;
+    const allNew =
+      removedIds.length === 0 && !tickets.some(({ id }) => disk.hasTicket(id));
 
     function settleChangedImages(id: string, after: string[]): void {
       const before =
@@ -35,7 +37,7 @@ export const stageTickets =
       settleChangedImages(id, []);
       disk.removeTicket(id);
     }
-    dispatch(ticketsChanged({ summaries, tickets, removedIds }));
+    dispatch(ticketsChanged({ summaries, tickets, removedIds, allNew }));
   };
 
 /** A change made on this phone, which the server has yet to hear of. */
