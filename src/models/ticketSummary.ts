@@ -5,23 +5,26 @@ export type JobDetails = Pick<
   'jobName' | 'customerName' | 'siteAddress' | 'customerPhone'
 >;
 
+const COPIED = [
+  'id',
+  'number',
+  'revision',
+  'reference',
+  'type',
+  'status',
+  'title',
+  'copyOf',
+  'createdAt',
+  'voidedAt',
+  'jobName',
+  'customerName',
+  'siteAddress',
+  'customerPhone',
+] as const;
+type Copied = Pick<Ticket, (typeof COPIED)[number]>;
+
 /** What the list, search and history need, so that none of them loads a ticket's body. */
-export interface TicketSummary
-  extends
-    JobDetails,
-    Pick<
-      Ticket,
-      | 'id'
-      | 'number'
-      | 'revision'
-      | 'reference'
-      | 'type'
-      | 'status'
-      | 'title'
-      | 'copyOf'
-      | 'createdAt'
-      | 'voidedAt'
-    > {
+export interface TicketSummary extends Copied {
   approvedAt: string | null;
   total: string;
   /** Null for a draft, which follows Settings. */
@@ -50,34 +53,11 @@ export function foldForSearch(text: string): string {
 }
 
 export function summarize(ticket: Ticket): TicketSummary {
-  const {
-    id,
-    number,
-    revision,
-    reference,
-    type,
-    status,
-    title,
-    copyOf,
-    createdAt,
-    voidedAt,
-  } = ticket;
-  const { jobName, customerName, siteAddress, customerPhone } = ticket;
+  const { jobName, customerName, title, siteAddress } = ticket;
   return {
-    id,
-    number,
-    revision,
-    reference,
-    type,
-    status,
-    title,
-    copyOf,
-    createdAt,
-    voidedAt,
-    jobName,
-    customerName,
-    siteAddress,
-    customerPhone,
+    ...(Object.fromEntries(
+      COPIED.map(field => [field, ticket[field]]),
+    ) as Copied),
     approvedAt: ticket.approval?.approvedAt ?? null,
     total: ticketTotals(ticket).total,
     currency: ticket.business?.currency ?? null,
