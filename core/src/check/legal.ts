@@ -3,7 +3,7 @@ import { LEGAL_WORDING, SPOKEN_TERMS } from './legalTerms';
 import { draftSpan, type DraftPassage, type Passage } from './passage';
 import type { Finding } from './types';
 
-/** Legal wording, or an overtime rate, on a topic that the note never raised. */
+/** Legal wording on a topic that the note never raised, and any overtime rate. */
 export function checkLegal(note: Passage, draft: DraftPassage[]): Finding[] {
   const written = draft.flatMap(field =>
     findPhrases(LEGAL_WORDING, field.tokens)
@@ -18,7 +18,7 @@ export function checkLegal(note: Passage, draft: DraftPassage[]): Finding[] {
     ].map(match => match.tag),
   );
   return written
-    .filter(({ topic }) => !raised.has(topic))
+    .filter(({ topic }) => topic === 'overtime' || !raised.has(topic))
     .map(({ topic, span }) => ({
       kind: topic === 'overtime' ? 'price' : 'legal',
       note: null,

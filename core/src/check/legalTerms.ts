@@ -11,7 +11,7 @@ export const LEGAL_WORDING = phraseTable({
     accept+|assume+|bear+ *? *? risk+,
     release~|absolve+|discharge+ the|our? contractor|company|us|installer,
     release~ *? *? *? from any|all|claims|responsibility, any|all|future|no claim+,
-    claim against, claims, accord and satisfaction, full and final, consequential|incidental|liquidated damage+|loss+, not|no be? at fault`,
+    claim against, claims, accord and satisfaction, sole|exclusive|only remedy, full and final, consequential|incidental|liquidated damage+|loss+, not|no be? at fault`,
   warranty: `warranty|warranties|warrantied|warranted|guarantee~|merchantability,
     warrants that|the|this|all, accept~|sold|provided|delivered *? *? *? "? as is`,
   waiver: `waive~|waiver|forfeit~|relinquish+,
@@ -50,7 +50,7 @@ export const SPOKEN_TERMS = phraseTable({
   liability: `responsible|responsibility|blame|claim, not|isnt|aint my|our fault|problem, not|isnt|aint on me|us,
     thats|its|is on him|her|them, his|her|their|owners|customers own? risk`,
   warranty: `warrantee|warrant, no promise+, cant|cannot|wont|not promise|promising, stand behind, as is`,
-  overtime: 'dt|doubletime',
+
   waiver: 'no charge, not charging, free of charge, on the house',
   payment: `refund+|returns, cant *? return|returned, pay~|paid|payment *? *? *? when|on|before|by|within|upfront|front|due`,
 });

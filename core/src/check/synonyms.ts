@@ -16,4 +16,4 @@ export const SYNONYMS = `
   read|reads|measure|test temperature|temp condenser|cond concrete|conc window|win
   stair|stairway|staircase|stairwell|step garage|gar electrical|electric|electrician|sparky|elec
   plumbing|plumber circuit|ckt|cct insulation|insulate|insul dry|dries|cure journeyman|jman transformer|xfmr
-  service|svc hang|hung dig|dug lay|laid build|built dumpster|skip|bin`;
+  service|svc hang|hung left|away|depart dig|dug lay|laid build|built dumpster|skip|bin`;

@@ -43,7 +43,7 @@ function readMultiplier(tokens: Tokens, at: number): Cardinal | null {
     return { value: 1, to: at + 1 };
   const bareDecimal =
     word === 'point' &&
-    !hasAt(tokens, at - 1, 'the that this a one some') &&
+    !hasAt(tokens, at - 1, 'that this one some') &&
     (isOh(tokens, at + 1) || readBelowHundred(tokens, at + 1));
   return bareDecimal ? { value: 0, to: at } : readPlain(tokens, at);
 }

@@ -1,6 +1,6 @@
 import { afterAnd, type Cardinal } from './cardinals';
 import { figureOf, type Figure } from './figure';
-import { readHalves, readNumber } from './numbers';
+import { readHalves, readNumber, skipOfA } from './numbers';
 import { phraseList, phraseTable } from './phrases';
 import { isArticle, textAt, type Tokens } from './tokens';
 import { readUnit } from './units';
@@ -36,7 +36,10 @@ function readWithCurrency(tokens: Tokens, from: number): Cardinal | null {
     textAt(tokens, number.to) === 'k'
       ? { value: number.value * 1000, to: number.to + 1 }
       : number;
-  const name = AFTER.at(tokens, amount.to);
+  const name = AFTER.at(
+    tokens,
+    amount.value <= 2 ? skipOfA(tokens, amount.to) : amount.to,
+  );
   // In "unit 4 $75" the sign belongs to the next number.
   const opensNext =
     name &&

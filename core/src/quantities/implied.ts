@@ -6,7 +6,7 @@ import { DENOMINATORS, IMPLIED_NUMBERS, SOUNDALIKES } from './numberWords';
 import { phraseTable } from './phrases';
 import { hasAt, isArticle, textAt, type Tokens } from './tokens';
 import { dimensionOf } from './units';
-import { isContentWord, isPlural } from './wordClasses';
+import { isContentWord, isPlural, WORK_VERBS } from './wordClasses';
 import { isOneOf, wordSet } from './wordSet';
 
 // After these words "to" and "for" make no sense as themselves.
@@ -14,9 +14,6 @@ const EXPECTS_A_NUMBER = wordSet(`
   about around like roughly maybe another take+ took add adding need+ want+ install replace swap
   hang use used the those these all with of at in on for to plus only just theres found got thats
   its figure probably least than`);
-const VERBS = wordSet(`
-  replace install add move remove swap put run fix cut pull paint patch set hang change open clean
-  match make keep take bring dig pour build frame repair rent use tear redo seal cover check finish`);
 const IMPLIED_PHRASES = phraseTable({
   day: 'all day, the whole|entire day',
   second: 'another coat|trip|visit|layer|pass, extra coat|trip',
@@ -35,7 +32,7 @@ export function readSoundalike(tokens: Tokens, from: number): Figure | null {
   const value = SOUNDALIKES.get(word);
   if (
     !value ||
-    VERBS.has(textAt(tokens, from + 1)) ||
+    WORK_VERBS.has(textAt(tokens, from + 1)) ||
     readLoneUnit(tokens, from + 1)
   )
     return null;

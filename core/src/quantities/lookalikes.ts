@@ -111,6 +111,9 @@ export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
       return (
         POINTS_AT_ONE.has(textAt(tokens, from - 1)) ||
         after === 'of' ||
+        // "One side is rotten" tells which, not how many.
+        tokens[to]?.contracted === true ||
+        hasAt(tokens, to + 1, 'is was has had') ||
         (!isContentWord(tokens, to) && standsForANoun(tokens, from))
       );
     case 'first':
@@ -121,7 +124,9 @@ export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
     case 'second':
       return !isContentWord(tokens, to) && textAt(tokens, from - 1) !== 'the';
     case 'zero':
-      return isContentWord(tokens, to);
+      return (
+        isContentWord(tokens, to) || hasAt(tokens, from - 1, 'below above sub')
+      );
     case 'half':
       return HALF_DONE.test(after);
     default:

@@ -21,6 +21,10 @@ export const PLACES = wordSet(`
   front back rear yard garden ceiling wall+ floor room unit apt building ensuite guest upstairs
   downstairs stock place case main family mudroom shop shed north south east west`);
 
+export const WORK_VERBS = wordSet(`
+  replace install add move remove swap put run fix cut pull paint patch set hang change open clean
+  match make keep take bring dig pour build frame repair rent use tear redo seal cover check finish`);
+
 const SINGULAR_ENDINGS =
   /(?:ss|us|is)$|^(?:gas|its|has|was|abs|yes|\w+stairs)$/;
 const IRREGULAR_PLURALS = wordSet('feet men people');

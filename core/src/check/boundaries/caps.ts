@@ -23,15 +23,15 @@ const FIRM_BEFORE = phraseTable<Direction>({
   most: `up to, upto|max|maximum|capped|capping|nte|≤, at most, at the most, as many|much as, only as high|deep|far as, only up to,
     cap|limit of|is|at|it, cap|capping|limit|maximum|max * *? at|to|of|is, limited|held|restricted to,
     ${NOT} *? *? *? more|longer|higher|deeper|bigger|larger|wider|taller|further|farther|greater|later|heavier|hotter than,
-    ${NOT} *? *? *? exceed|exceeding|over|past|above|beyond, ${NOT} *? *? after, keep|keeping|kept|stay~ *? *? *? under|below|within`,
+    ${NOT} *? *? *? exceed~, ${NOT} to? go~|be|run? over|past|above|beyond|after, keep|keeping|kept|stay~ *? *? *? under|below|within`,
   least: `at least, atleast|min|minimum|≥, minimum|min * *? of|is,
     ${NOT} *? *? *? less|fewer|lower|smaller|shorter|closer|earlier|sooner|thinner|narrower|shallower than,
-    ${NOT} *? *? *? under|below|before`,
+    ${NOT} to? go~|be|drop|start~? under|below|before`,
 });
 const LOOSE_BEFORE = phraseTable<Direction>({
-  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, to a height|depth, stop+|stopping|ends *? at|after, keep *? to`,
+  most: `within|under|below|before|by|until|till|til|only|just|first|<|cap|limit, less|fewer than, as high|deep|far as, hold it? to, to a height|depth, stop+|stopping|ends *? at|after, keep *? to, ${NOT} *? *? *? over|past|above|beyond|after`,
   least: `over|above|after|beyond|past|exceeds|exceeding|>, more|longer|greater than, in excess of,
-    ${NOT} *? *? *? until|till|til|within`,
+    ${NOT} *? *? *? until|till|til|within|under|below|before`,
 });
 const AFTER = phraseTable<Direction>({
   most: `max|maximum|tops|limit, at the? very? most|outside|latest, or less|fewer|under|below|lower|earlier|sooner|before, no more|longer|higher|deeper|later, is|thats the|my|our cap|limit|max|most|ceiling`,
@@ -95,6 +95,7 @@ export function capAfter(
     const cap = AFTER.at(tokens, at);
     if (cap) {
       const opensAnother =
+        (hasAt(tokens, at - 1, 'for with and to') && cap.to === at + 1) ||
         hasAt(tokens, cap.to, 'of than') ||
         (readNumber(tokens, cap.to) && !endsAnotherQuantity(tokens, cap));
       return opensAnother ? null : cap;

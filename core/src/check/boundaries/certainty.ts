@@ -3,6 +3,7 @@ import {
   endsClause,
   endsSentence,
   isContentWord,
+  WORK_VERBS,
 } from '../../quantities/wordClasses';
 import { isOneOf, wordSet } from '../../quantities/wordSet';
 import { KINDS_OF_WORK, ONLY_DESCRIBES, ONLY_LIMITS, STATES } from './cues';
@@ -25,14 +26,17 @@ const SOUND = wordSet('fine good ok okay solid sound dry works done');
 const HISTORY = wordSet(`
   was were tried did supposed put built had ran hung laid bought broke found hit cut saw seen asked
   requested approved reported flagged damaged caused noticed okd signed left picked chosen selected`);
-const ONLY_PRESENT = wordSet(
-  'be call confirm approve sign pay let meet decide need want',
+const HANDED_OVER = wordSet(
+  'do supply provide handle connect clear haul arrange buy get sort empty wire water disconnect',
 );
 const LEFT_HOW = wordSet(
   'on running open off with for overnight wet dry cold hot up key+ note invoice',
 );
 const OF_THE_SPEAKER = wordSet(
   'going getting looking kidding joking saying charging seeing finding feeling liking loving buying taking risking holding complaining eating',
+);
+const LACKED = wordSet(
+  'leaks drips room access space questions issue+ problems damage trouble sign+ pressure smell',
 );
 const CLAUSE_REACH = 8;
 
@@ -132,10 +136,16 @@ export function stopCertainty(cue: Cue): Certainty {
 export function handOffCertainty(cue: Cue): Certainty {
   const { tokens, from, to } = cue;
   if (isOneOf(closing(cue), 'to will')) {
-    return ASKS.has(wordBefore(cue)) || ONLY_PRESENT.has(wordAfter(cue))
+    return ASKS.has(wordBefore(cue)) ||
+      !(WORK_VERBS.has(wordAfter(cue)) || HANDED_OVER.has(wordAfter(cue)))
       ? 'possible'
       : 'plain';
   }
+  if (
+    isOneOf(wordAfter(cue), 'like want not in out') &&
+    !isOneOf(opening(cue), 'by not')
+  )
+    return 'possible';
   if (closing(cue) === 'job') {
     return /s$|^(her|their|your|another|separate|different)$/.test(
       textAt(tokens, to - 2),
@@ -175,12 +185,15 @@ export function negationCertainty(cue: Cue): Certainty {
         (diagnoses && before === 'and')
       )
         return 'possible';
-      if (!isContentWord(tokens, to)) return 'possible';
+      if (!isContentWord(tokens, to) || LACKED.has(after)) return 'possible';
       return isWork || KINDS_OF_WORK.has(textAt(tokens, to + 1))
         ? 'plain'
         : asAfterthought;
     case 'not':
-      if (after === 'the') return diagnoses ? 'possible' : 'plain';
+      if (after === 'the')
+        return diagnoses || textAt(tokens, to + 2) === 'one'
+          ? 'possible'
+          : 'plain';
       if (
         (weAre || before === 'im') &&
         after.endsWith('ing') &&
@@ -218,7 +231,11 @@ export function negationCertainty(cue: Cue): Certainty {
         : 'possible';
     case 'leave':
     case 'leaving':
-      return isOneOf(after, 'a an it them at') ||
+      return !(
+        isOneOf(after, 'the that those her his their') ||
+        isContentWord(tokens, to)
+      ) ||
+        after.endsWith('ly') ||
         tokens.slice(to, to + 4).some(({ text }) => LEFT_HOW.has(text))
         ? 'possible'
         : 'plain';
@@ -231,3 +248,11 @@ export function negationCertainty(cue: Cue): Certainty {
       return 'possible';
   }
 }
+
+/** "As long as we're here" sets no condition. */
+export const conditionCertainty = (cue: Cue): Certainty =>
+  isOneOf(wordAfter(cue), 'we were im i ive weve youre') ||
+  position(cue) < 0.2 ||
+  isOneOf(wordBefore(cue), 'owner customer client he she they twice')
+    ? 'possible'
+    : 'plain';

@@ -102,6 +102,8 @@ function needsSayingTest(
         inScope &&
         (limit.certainty === 'plain' ? excludesPlainly : limitsItsScope)
       );
+    // "As far as the window" is kept by "to the window".
+    if (limit.kind === 'stop' && limit.cue === 'as') return !inScope;
     if (limit.certainty === 'likely')
       return (
         !inReason &&

@@ -48,6 +48,8 @@ const names = (limit: Limit, subject: string[]): number =>
   overlap(subject, limit.subjects.flat());
 
 function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
+  if (said.kind === 'condition') return wrote.kind === 'condition';
+  if (wrote.kind === 'condition') return wrote.cue === said.cue;
   if (subject.length === 0) return wrote.certainty === 'plain';
   const related =
     (said.kind === 'only') === (wrote.kind === 'only') ||
@@ -62,6 +64,7 @@ const closeness = (wrote: DraftLimit, subject: string[]): number =>
   Number(wrote.passage.field === 'scope');
 
 function mayReword(wrote: DraftLimit, said: Limit): boolean {
+  if (said.kind === 'condition' || wrote.kind === 'condition') return false;
   if (said.kind === 'only') {
     const meant = said.subjects.flat();
     const elsewhere = wrote.subjects

@@ -8,25 +8,28 @@ const TRADES =
 const SUPPLIES = `supplies|supplying|provides|providing|handles|handling|does|doing|digs|paints|patches|moves|removes|hauls|clears|buys|arranges|pulls|connects|sorts|sorting`;
 
 /**
- * Words that limit the work. `only`, `exclude`, `stop` and `handOff` do so plainly.
- * `narrow`, `negate` and `party` may limit it, or may just describe the site.
+ * Words that limit the work. `only`, `exclude`, `stop`, `handOff` and `condition` do so plainly.
+ * `proviso`, `narrow`, `negate` and `party` may limit it, or may just describe the site.
  */
 export const LIMIT_CUES = phraseTable({
   only: `only|solely|exclusively, limited|confined|restricted|limit|confine|restrict *? *? to,
     just do|doing? the|that|this|those|these|walls|labor|labour|upstairs|downstairs|front|back, nothing else|more|but, no other`,
   exclude: `exclude~|excl|exclusion+|except|exception|untouched|nic,
-    ${NOT} be? include~|incl|inc|touch~|doing, not covered, i|we dont|wont do, ${NOT} on us|me, dont|not order|start|begin|proceed *? *? until|till|before,
-    ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, not ours|mine|us|me,
+    ${NOT} be? include~|incl|inc|touch~|doing, not covered, i|we dont|wont do, ${NOT} on us|me, 
+    ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, 
     not my|our job|scope|work, by others|another, someone|somebody else|elses, out|outside of? the|this|our? scope,
     separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co,
     is|are|be|thats separate, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
     stay~ out|off|away, stay~|remain+ put|as|where, other than, everything|everywhere but, dont|never paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother,
  do not paint|cut|remove|move|disturb|replace|open|spray|dig, apart from, skip|skipping`,
-  stop: `stop+|stopping|ends|ending|terminate|terminating *? at|before|where, stop+|stopping short,
+  stop: `stop+|stopping|ends|ending|terminate|terminating *? at|before|where, stop+|stopping short|there,
     as far as, no|not any? further|farther|higher|deeper, not|nothing|dont|wont go|going|extend|continue? past|beyond`,
   handOff: `by the|their|your|his|her|a|an? ${CUSTOMER}|${TRADES}|you,
- himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, he|she supplies|provides|handles|paints|patches|digs|hauls, is|are|thats the? * job|responsibility, his|her|their problem|job|responsibility|lookout,
+ himself|herself|themselves|yourself, is|are|thats|its on him|her|them, down to him|her|them, not ours|mine|us|me, he|she supplies|provides|handles|paints|patches|digs|hauls, is|are|thats the? * job|responsibility, his|her|their problem|job|responsibility|lookout,
     ${CUSTOMER}|${TRADES} is? ${SUPPLIES}, ${CUSTOMER}|${TRADES} to|will, doing|do|does|handle his|her|their own`,
+  condition: `provided the|that|they|he|she|it+, as|so long as, only if|once, subject to, pending|assuming|contingent,
+ dont|not order|start|begin|proceed *? *? until|till|before`,
+  proviso: 'if|once|after|when|until|unless|provided|must|first|depend~',
   narrow: 'just|alone|strictly, up|down to the, thats it|all',
   negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, w / o, leave~|stay~,
     be|is|are left, left in|as|for|to, remain+|keep~|kept|retain~|reuse~,
@@ -35,7 +38,7 @@ export const LIMIT_CUES = phraseTable({
   party: `${CUSTOMER}|${TRADES}|you|your|will`,
   none: `not|than only|just, only way|thing|problem|reason|option|because|just|one, no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats,
     no sense|use|shock|sweat|fun|offense|lie|argument|complaints|question|biggy|need|chance|telling|fuss|stress|big|rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|biggie|drama+|bother|answer|choice|point|matter|signal|cost|extra|thanks,
-    not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one, or not, we|i will, skip sheathing|trowel|troweled|hire|bin, a|the|yard|yd|another|second|extra|mini skip,
+    not sure|happy|thrilled, not the end|best|first|worst|same|right|problem|issue, as far as i|we, dont know|think, no one, or not, cash only, not doing that again, we|i|crew|team|work will, skip sheathing|trowel|troweled|hire|bin, a|the|yard|yd|another|second|extra|mini skip,
     just the way|same|usual, just this morning|afternoon|week`,
 });
 

@@ -4,6 +4,7 @@ import { wordSet } from '../../quantities/wordSet';
 import { figuresOf, termsIn, type Passage } from '../passage';
 import { capAfter, capOn } from './caps';
 import {
+  conditionCertainty,
   exclusionCertainty,
   handOffCertainty,
   negationCertainty,
@@ -17,7 +18,7 @@ import { sentenceAround, subjectsOf } from './subjects';
 /** Words that say where the work ends: "kitchen only", "no patching", "stop at the wall". */
 export interface Limit<In extends Passage = Passage> extends Run {
   passage: In;
-  kind: 'only' | 'exclude' | 'stop' | 'handOff';
+  kind: 'only' | 'exclude' | 'stop' | 'handOff' | 'condition';
   certainty: Certainty;
   /** The first word of the cue, such as "except". */
   cue: string;
@@ -37,6 +38,8 @@ const CUES = {
   negate: { kind: 'exclude', certaintyOf: negationCertainty },
   stop: { kind: 'stop', certaintyOf: stopCertainty },
   handOff: { kind: 'handOff', certaintyOf: handOffCertainty },
+  condition: { kind: 'condition', certaintyOf: conditionCertainty },
+  proviso: { kind: 'condition', certaintyOf: merelyPossible },
   party: { kind: 'handOff', certaintyOf: merelyPossible },
 } as const;
 const GENERAL_TERMS = wordSet('repair area side room');

@@ -75,7 +75,7 @@ export function subjectsOf(
     (isContentWord(tokens, cue.from - 1) || numeric.has(cue.from - 1)) &&
     !hasAt(tokens, cue.to, 'the doing do');
   if (
-    FOLLOWS_ITS_SUBJECT.has(closing) ||
+    (FOLLOWS_ITS_SUBJECT.has(closing) && textAt(tokens, cue.from) !== 'as') ||
     textAt(tokens, cue.from) === 'by' ||
     trailingOnly
   )

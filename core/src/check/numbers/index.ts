@@ -81,13 +81,20 @@ function readTogether(
   const asInNote = chooserFor([figures]);
   const wrote: DraftMention[] = [];
   for (const field of draft) {
-    // A draft is not dictated, so its "to" and "for" mean what they say.
-    const written = figuresOf(field, asInNote).filter(
-      figure =>
-        !(
-          figure.tentative && SOUNDALIKES.has(textAt(field.tokens, figure.from))
-        ),
-    );
+    // A draft is not dictated, so its "to" and "for" count only as copies of the note's.
+    const written = figuresOf(field, asInNote)
+      .filter(
+        figure =>
+          !(
+            figure.tentative &&
+            SOUNDALIKES.has(textAt(field.tokens, figure.from))
+          ),
+      )
+      .map(figure =>
+        SOUNDALIKES.has(textAt(field.tokens, figure.from))
+          ? { ...figure, tentative: true }
+          : figure,
+      );
     for (const mention of mentionsIn(field, written)) wrote.push(mention);
   }
   return { said: mentionsIn(note, figures), wrote };
