@@ -93,7 +93,10 @@ export function readImplied(tokens: Tokens, from: number): Figure | null {
   const part = measure(tokens, from, { value, to: from + 1 });
   return one && !part.unit
     ? null
-    : { ...figureOf('amount', [part]), tentative: true };
+    : {
+        ...figureOf('amount', [part]),
+        tentative: !(word === 'single' && part.unit === 'coat'),
+      };
 }
 
 export const IMPLIED_OPENERS = [

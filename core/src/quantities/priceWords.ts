@@ -26,7 +26,7 @@ export const AFTER_A_PRICE = phraseTable({
   plain: `plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|material+,
     flat rate|fee|price|charge, hourly rate, over|above|under|to the? contract|allowance|budget|bid|quote|estimate,
  cash|deposit|fee|surcharge|upcharge|credit|discount|markup,
-    trip|service|callout|diagnostic|disposal|dump|delivery|permit|rush charge|fee,
+    back|trip|service|callout|diagnostic|disposal|dump|delivery|permit|rush charge|fee,
     call out charge|fee, for|in parts|material+|labor|labour, up front, out the door`,
   likely:
     'rate|even|flat|installed|fitted|delivered|labor|labour, all in|up, a pop, supplied and fitted, supply and fit|install',

@@ -28,7 +28,7 @@ interface Rate {
 
 const PER = wordSet('a an per /');
 const HEDGES = wordSet('about around roughly like maybe probably so say');
-const MEASURED = wordSet(
+export const MEASURED = wordSet(
   'pressure temp temperature voltage reading humidity moisture static height width opening water span pitch',
 );
 const IS_A_SUBJECT = wordSet('is has needs was wants');

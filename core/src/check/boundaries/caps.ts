@@ -7,6 +7,7 @@ import {
 } from '../../quantities/phrases';
 import { hasAt, textAt, type Run, type Tokens } from '../../quantities/tokens';
 import { dimensionOf, readUnitName } from '../../quantities/units';
+import { isContentWord } from '../../quantities/wordClasses';
 import { isOneOf, wordSet } from '../../quantities/wordSet';
 
 type Direction = 'most' | 'least';
@@ -39,7 +40,7 @@ const AFTER = phraseTable<Direction>({
     'min|minimum, at the? very? least|earliest, at a? minimum, or more|longer|over|above|better|higher|greater|later|after, no less',
 });
 const RAISES = phraseList(`
-  bump~|bring~|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|going|gone|goes|come+|came|pushes|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
+  bump~|bring~|brought|raise|upsize|size|step|build|built|back|turn|crank|move|moved|went|go|going|gone|goes|were|come+|came|pushes|jumps|jumped|spikes|adds|opened|open|top|hook|hooked|upgrade *? *? *? up to`);
 const LINKS = wordSet(
   'a an the of at to is be it about around approximately roughly like maybe say total additional extra further another : for height depth length width distance',
 );
@@ -47,31 +48,43 @@ const REACH = 5;
 
 /** The limit put on a quantity: "up to 4 hours", "two hours tops", "at least 5 feet". */
 export function capOn(tokens: Tokens, figure: Figure): Cap | null {
+  const before = capBefore(tokens, figure, FIRM_BEFORE);
   const firm =
-    capBefore(tokens, figure, FIRM_BEFORE) ?? capAfter(tokens, figure);
-  if (firm) {
-    const upTo = textAt(tokens, firm.from) === 'up';
-    const place =
-      isOneOf(figure.kind, 'label ordinal') ||
-      (firm.to < figure.from && hasAt(tokens, figure.from - 1, 'the a an'));
-    return {
-      ...firm,
-      firm: !(upTo && (place || RAISES.before(tokens, firm.to))),
-    };
-  }
-  const loose = capBefore(tokens, figure, LOOSE_BEFORE);
-  const ofTime = loose && hasAt(tokens, loose.from, 'by until till til');
-  if (loose && !(ofTime && dimensionOf(figure.parts[0]?.unit ?? null)))
-    return { ...loose, firm: false };
+    before && !namesATarget(tokens, figure, before)
+      ? before
+      : capAfter(tokens, figure);
+  const cap = firm ?? before ?? looseCap(tokens, figure);
+  if (cap) return { ...cap, firm: cap === firm };
+  return figure.corrects ? capOn(tokens, figure.corrects) : null;
+}
+
+/** "Go up to 200 amp" and "up to the second floor" say where to get to. */
+function namesATarget(tokens: Tokens, figure: Figure, cap: Run): boolean {
+  if (textAt(tokens, cap.from) !== 'up') return false;
+  const height =
+    isOneOf(figure.parts[0]?.unit, 'in mm mil') &&
+    !isContentWord(tokens, figure.to) &&
+    textAt(tokens, figure.to) !== 'of';
+  const named =
+    isOneOf(figure.kind, 'label ordinal') ||
+    hasAt(tokens, figure.from - 1, 'the a an');
+  return height || named || RAISES.before(tokens, cap.to) !== null;
+}
+
+function looseCap(tokens: Tokens, figure: Figure): Omit<Cap, 'firm'> | null {
+  const before = capBefore(tokens, figure, LOOSE_BEFORE);
+  // "By" limits a time, but not "by 100 watt bulbs".
+  const ofTime = before && hasAt(tokens, before.from, 'by until till til');
+  if (before && !(ofTime && dimensionOf(figure.parts[0]?.unit ?? null)))
+    return before;
   const plus = [figure.from + 1, figure.to].find(
     at => textAt(tokens, at) === '+' && tokens[at]?.gap === 'none',
   );
-  if (plus) return { tag: 'least', firm: false, from: plus, to: plus + 1 };
+  if (plus) return { tag: 'least', from: plus, to: plus + 1 };
   const only = [figure.to, figure.to + 1, figure.to + 2].find(
     at => textAt(tokens, at) === 'only',
   );
-  if (only) return { tag: 'most', firm: false, from: only, to: only + 1 };
-  return figure.corrects ? capOn(tokens, figure.corrects) : null;
+  return only ? { tag: 'most', from: only, to: only + 1 } : null;
 }
 
 function capBefore(

@@ -1,3 +1,4 @@
+import { MEASURED } from '../../quantities/prices';
 import { textAt, type Run, type Tokens } from '../../quantities/tokens';
 import {
   endsClause,
@@ -74,7 +75,11 @@ export function onlyCertainty(cue: Cue): Certainty {
     return 'possible';
   if (opening(cue) === 'just') return 'likely';
   if (opening(cue) !== 'only' || endsClause(after)) return 'plain';
-  if (ONLY_DESCRIBES.at(tokens, from)) return 'possible';
+  if (
+    ONLY_DESCRIBES.at(tokens, from) ||
+    (MEASURED.has(wordBefore(cue)) && numeric.has(cue.to))
+  )
+    return 'possible';
   if (
     !ONLY_LIMITS.has(after) &&
     after !== 'doing' &&

@@ -1,6 +1,6 @@
 import { findPhrases, phraseList } from '../../quantities/phrases';
 import { covering, spanOf, textAt } from '../../quantities/tokens';
-import { wordGroups } from '../../quantities/wordSet';
+import { isOneOf, wordGroups } from '../../quantities/wordSet';
 import { groupBy } from '../lists';
 import { isFirm, type Mention } from '../numbers/mentions';
 import type { Pair } from '../numbers/pairing';
@@ -83,5 +83,13 @@ function areOpposites({
 }: Pair & Record<'saidCap' | 'wroteCap', Cap | null>): boolean {
   const one = textAt(said.passage.tokens, saidCap?.from ?? -1);
   const other = textAt(wrote.passage.tokens, wroteCap?.from ?? -1);
-  return OPPOSITES.some(words => words.includes(one) && words.includes(other));
+  // "No saws before 9" against "before 9:00".
+  const forbade =
+    wrote.figure.kind === 'time' &&
+    isOneOf(one, 'no not nothing') &&
+    isOneOf(other, 'before after');
+  return (
+    forbade ||
+    OPPOSITES.some(words => words.includes(one) && words.includes(other))
+  );
 }

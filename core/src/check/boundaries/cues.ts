@@ -4,7 +4,7 @@ import { wordSet } from '../../quantities/wordSet';
 const NOT = 'not|isnt|arent|aint|dont|doesnt|wont|never';
 const CUSTOMER = 'owner+|customer+|cust|homeowner+|ho|client+|tenant|landlord';
 const TRADES =
-  'gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|carpenter';
+  'gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|joiner|mason|arborist|installer|carpenter';
 const SUPPLIES = `supplies|supplying|provides|providing|handles|handling|does|doing|digs|paints|patches|moves|removes|hauls|clears|buys|arranges|pulls|connects|sorts|sorting`;
 
 /**
@@ -44,7 +44,7 @@ export const LIMIT_CUES = phraseTable({
 
 /** Words by which a draft takes something into the work. */
 export const INCLUSIONS = phraseList(`
-  is|are|be also|all|both? included|covered, is|are also? part of, will|is|are also, as well, include~|covers|plus, along|together with, as well as,
+  is|are|be also|all|both? included|covered, is|are also? part of, will|is|are also, as well, including|include+|covers|plus, along|together with, as well as,
     continue~|extend~|carrying on? past|beyond|through|around|into`);
 
 export const ONLY_DESCRIBES = phraseList(`

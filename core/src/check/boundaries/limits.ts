@@ -89,7 +89,7 @@ function numericTokens(passage: Passage): Set<number> {
   for (const figure of figuresOf(passage)) {
     if (figure.tentative) continue;
     const cap = capOn(tokens, figure);
-    for (const run of cap?.firm
+    for (const run of cap && (cap.firm || cap.to - cap.from > 2)
       ? [figure, cap, capAfter(tokens, figure) ?? cap]
       : [figure]) {
       for (let at = run.from; at < run.to; at++) numeric.add(at);

@@ -28,7 +28,8 @@ export function sameUnit(one: Mention, other: Mention): boolean {
 const isFilmGauge = (one: Mention, other: Mention): boolean =>
   [one.part.unit, other.part.unit].includes('mil') &&
   one.part.value < 100 &&
-  FILMS.some(term => one.context().has(term) || other.context().has(term));
+  (textAt(one.passage.tokens, one.part.to - 1) === 'mils' ||
+    FILMS.some(term => one.context().has(term) || other.context().has(term)));
 
 /** Whether the draft's unit is the note's, or one that the note left unsaid. */
 export function unitsAgree(said: Mention, wrote: Mention): boolean {

@@ -1,4 +1,4 @@
-import { textAt } from '../../quantities/tokens';
+import { hasAt } from '../../quantities/tokens';
 import { sameUnit } from './agreement';
 import { isJustOne } from './leftovers';
 import { affinity, isFirm, type DraftMention, type Mention } from './mentions';
@@ -52,7 +52,7 @@ export const displaces = (
 /** How surely a number left over in the draft is about something that the note counted otherwise. */
 export function contradicts(said: Mention, wrote: DraftMention): number | null {
   const counted =
-    isFirm(said) || textAt(said.passage.tokens, said.figure.from) === 'both';
+    isFirm(said) || hasAt(said.passage.tokens, said.figure.from, 'both twice');
   if (
     !counted ||
     !sameUnit(said, wrote) ||

@@ -206,10 +206,8 @@ function sharesItsThing(figure: Figure, last: Item): boolean {
   );
 }
 
-function roleOf(
-  { tokens, figureAt }: Scene,
-  { from }: Figure,
-): Role | undefined {
+function roleOf({ tokens, figureAt }: Scene, figure: Figure): Role | undefined {
+  const from = figure.kind === 'label' ? figure.from - 1 : figure.from;
   for (let at = from; at > from - ROLE_REACH && !figureAt.has(at - 1); at--) {
     const role = ROLES.before(tokens, at);
     if (role || isContentWord(tokens, at - 1)) return role?.tag;

@@ -1,5 +1,5 @@
 import { isApiece } from '../../quantities/prices';
-import { textAt } from '../../quantities/tokens';
+import { hasAt, textAt } from '../../quantities/tokens';
 import { dimensionOf, readUnitName } from '../../quantities/units';
 import { isOneOf, wordSet } from '../../quantities/wordSet';
 import { isFirm, type DraftMention, type Mention } from './mentions';
@@ -53,7 +53,10 @@ function bearsOutAPrice(
       isRate(wrote) &&
       wrote.part.value >= SMALLEST_RATE &&
       isOneOf(lead, 'at is') &&
-      isOneOf(dimensionOf(per), 'length area duration')
+      (isOneOf(dimensionOf(per), 'length area duration') ||
+        (lead === 'at' &&
+          !wrote.part.unit &&
+          hasAt(wrote.passage.tokens, wrote.figure.to, 'each apiece')))
     );
   }
   if (isRate(wrote) || wrote.price?.certainty === 'likely') return true;

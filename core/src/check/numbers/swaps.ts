@@ -1,3 +1,4 @@
+import { textAt } from '../../quantities/tokens';
 import { groupBy, nearby } from '../lists';
 import { isPlaceTerm } from '../terms';
 import { sameUnit, unitsAgree } from './agreement';
@@ -7,6 +8,7 @@ import { keyOf, type Pair } from './pairing';
 
 // Unlike quantities seldom trade places, so they need more evidence.
 const MARGIN = { alike: 0.5, unlike: 2.5 };
+const ROLES: Role[] = ['<old>', '<new>'];
 const CLEAR_LEAD = 0.45;
 
 /** The pairs whose values have traded places, each now paired by what it is said of. */
@@ -97,8 +99,17 @@ function wordsCross(one: Pair, other: Pair): boolean {
   const alike =
     kind === other.wrote.figure.kind && (kind === 'time' || oneUnit);
   if (alike && tookPlaceOf(one, other) && tookPlaceOf(other, one)) return true;
-  const fit = (said: Pair, wrote: Pair): number =>
-    affinity(said.said, wrote.wrote);
+  const replaces =
+    isReplacement(one.wrote, other.wrote) ||
+    isReplacement(other.wrote, one.wrote);
+  const fit = ({ said }: Pair, { wrote }: Pair): number =>
+    replaces
+      ? Number(
+          ROLES.some(
+            role => said.context().has(role) && wrote.context().has(role),
+          ),
+        )
+      : affinity(said, wrote);
   return (
     fit(one, other) + fit(other, one) - fit(one, one) - fit(other, other) >
     (alike ? MARGIN.alike : MARGIN.unlike)
@@ -115,5 +126,19 @@ function tookPlaceOf(one: Pair, other: Pair): boolean {
       isPlaceTerm(term) &&
       leads(term, one.said, other.said) &&
       leads(term, other.wrote, one.wrote),
+  );
+}
+
+/** In "replace the 1/2 lines with 3/4 lines" the other words are about both, and only old and new tell. */
+function isReplacement(old: Mention, fresh: Mention): boolean {
+  const { passage, figure } = fresh;
+  const afterWith = [1, 2].some(
+    back => textAt(passage.tokens, figure.from - back) === 'with',
+  );
+  return (
+    afterWith &&
+    old.passage === passage &&
+    old.context().has('<old>') &&
+    fresh.context().has('<new>')
   );
 }
