@@ -2,7 +2,7 @@ import { readCardinal, type Cardinal } from './cardinals';
 import { chain } from './chains';
 import { isContactDetail } from './contactDetails';
 import { figureOf, type Figure, type Reading, type Readings } from './figure';
-import { isDoubtful } from './lookalikes';
+import { isDoubtful, standsForANoun } from './lookalikes';
 import { measure } from './measures';
 import { readHalves, readNumber } from './numbers';
 import { SMALL, TENS } from './numberWords';
@@ -14,7 +14,7 @@ import { wordSet } from './wordSet';
 
 const LABELS = wordSet(`
   # number unit apartment apt flat suite ste room rm building bldg block lot plot zone level
-  type code schedule sch class grade cat category phase stage model size circuit ckt bay merv`);
+  type code schedule sch class grade cat category phase stage model size circuit ckt bay space merv`);
 
 /** A number with all that belongs to it, and the other ways that it could be meant. */
 export function readAmounts(tokens: Tokens, from: number): Readings | null {
@@ -105,7 +105,9 @@ function readSplit(
     count.value === 1 &&
     rest.value >= 10 &&
     ((namesASize(tokens, whole) && thingOf(tokens, whole).length > 0) ||
-      hasAt(tokens, from - 1, 'new old other another that this each'));
+      (!hasAt(tokens, from - 1, 'a the') &&
+        whole.parts[0]?.unit !== 'V' &&
+        standsForANoun(tokens, from)));
   return [
     { ...figureOf('amount', [{ ...count, unit: null, from }]), tentative },
     build(tokens, count.to, rest),

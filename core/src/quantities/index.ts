@@ -1,6 +1,6 @@
 import { markRetractions } from './corrections';
 import type { QuantityKind } from './figure';
-import { priceSense } from './prices';
+import { evidentPrice } from './prices';
 import { scan } from './scan';
 import { spanOf, tokenize } from './tokens';
 
@@ -22,7 +22,7 @@ export function readQuantities(text: string): Quantity[] {
   return markRetractions(tokens, likeliest)
     .filter(figure => !figure.tentative && figure.kind !== 'weekday')
     .map((figure, index, all) => {
-      const price = priceSense(tokens, figure);
+      const price = evidentPrice(tokens, figure);
       return {
         kind: price ? 'price' : figure.kind,
         values: figure.parts.map(part => part.value),

@@ -135,7 +135,7 @@ export function isDoubtful(tokens: Tokens, figure: Figure): boolean {
 }
 
 /** "The big antique one", "a 236cm one". */
-function standsForANoun(tokens: Tokens, one: number): boolean {
+export function standsForANoun(tokens: Tokens, one: number): boolean {
   for (let at = one - 1; at >= Math.max(0, one - 4); at--) {
     if (POINTS_AT_ONE.has(textAt(tokens, at))) return true;
     if (!isContentWord(tokens, at) && tokens[at]?.kind !== 'digits')

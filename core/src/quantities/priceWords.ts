@@ -42,5 +42,5 @@ export const LINKS = wordSet(`
 
 /** After these a bare number is a place, a size or a reading. */
 export const NEVER_BEFORE_A_PRICE = wordSet(`
-  in to from at the a an on by over under than of since not read~ measured measures showing shows
-  hit+ pulling drawing was`);
+  in into to from at the a an on by over under than of since not read~ measured measures showing shows
+  hit+ hitting pulling drawing was`);

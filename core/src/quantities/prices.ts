@@ -11,7 +11,12 @@ import {
 import { thingOf } from './things';
 import { hasAt, textAt, type Tokens } from './tokens';
 import { dimensionOf, readUnitName } from './units';
-import { endsSentence, isContentWord, isPlural } from './wordClasses';
+import {
+  endsClause,
+  endsSentence,
+  isContentWord,
+  isPlural,
+} from './wordClasses';
 import { isOneOf, wordSet } from './wordSet';
 
 export interface PriceSense {
@@ -46,10 +51,28 @@ export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
   const certainty = certaintyOf(tokens, figure, rate);
   // A correction is the same sort of thing as what it corrects.
   const inherited =
-    figure.corrects && certainty !== 'plain' && certainty !== 'likely'
+    figure.corrects &&
+    !isOneOf(certainty, 'plain likely') &&
+    !countsThings(tokens, figure)
       ? priceSense(tokens, figure.corrects)?.certainty
       : certainty;
   return inherited ? { certainty: inherited, to: rate?.to ?? figure.to } : null;
+}
+
+/** The price sense to go by with no draft to confirm it. A bare number then has to be set apart. */
+export function evidentPrice(
+  tokens: Tokens,
+  figure: Figure,
+): PriceSense | null {
+  const price = priceSense(tokens, figure);
+  if (price?.certainty !== 'unexplained') return price;
+  const lead =
+    figure.from - (HEDGES.has(textAt(tokens, figure.from - 1)) ? 2 : 1);
+  return figure.to >= tokens.length - 1 ||
+    endsClause(textAt(tokens, lead)) ||
+    textAt(tokens, lead) === 'for'
+    ? price
+    : null;
 }
 
 function certaintyOf(

@@ -104,6 +104,11 @@ const FAITHFUL = {
     out by 3 at the latest | Finish no later than 3:00.
     no work until 10am | Work will not start before 10 a.m.
     can't start till 9 | Work will begin after 9:00.
+    new steps as long as the town agrees | Build new steps once the town approves.
+    latches go up to 54 inches | Raise the latches to 54 inches.
+    fan only hums so new motor | Replace the fan motor.
+    everything's fine except the trap, swap it | Replace the trap.
+    swapped the valve, tested, no drips | Replaced and tested the valve.
     run it up to the second floor | Run it to the second floor.
     there's no shutoff and it's only 40 psi | Add a shutoff. Pressure is 40 psi.`,
   'uses words that only sound like money or law': `

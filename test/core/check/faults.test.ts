@@ -12,6 +12,7 @@ const FAULTS = {
     new valve, about an hour | Replace the valve. | an hour | -
     new valve, about to hours | Replace the valve. | to hours | -
     water off at 9am | The water will be off. | 9am | -
+    add sixteen sorry eighteen vents | Add vents. | eighteen | -
     leak in unit 212 | Repair the leak. | 212 | -
     2x8 blocking | Add blocking. | 2x8 | -`,
   changed: `
@@ -70,6 +71,8 @@ const FAULTS = {
     new fence, stop at the oak | Build the fence, continuing past the oak. | stop at the oak | continuing past the oak
     paint everything but the closet | Paint everything. | everything but the closet | -
     trim the hedge, don't cut the roses | Trim the hedge. | don't cut the roses | -
+    rebuild the steps, provided the town agrees | Rebuild the steps. | provided the town agrees | -
+    repaint the hall, left wall only | Repaint the right wall only. | left wall only | -
     up to 4 hours | Allow 4 hours. | up to 4 hours | -
     two hours tops | Allow at least 2 hours. | two hours tops | at least 2 hours
     about 4 hours | Allow at least 4 hours. | - | at least 4 hours

@@ -36,6 +36,7 @@ describe('suggestLines', () => {
     ['3 to 4 hours', '3 to 4 hours', ['4']],
     ['two, no wait, three hours', 'three hours', ['3']],
     ['tear off 6 hours', '6 hours', ['6']],
+    ['45 minutes to an hour', 'an hour', ['1']],
     ['50 hours', '50 hours', ['24', '24', '2']],
     ['2 guys, 16 man hours', '16 man hours', ['16']],
   ])('labor in %j', (note, words, hours) => {
@@ -108,6 +109,9 @@ describe('suggestLines', () => {
     'ninety a sheet',
     '$12 each',
     'three days',
+    'he needs two hundred so a full upgrade',
+    'unit is from 2009 R22',
+    'it has to stay open six hours each time',
     'been out 3 times',
   ])('nothing in %j', note => {
     expect(offered(note)).toEqual([]);

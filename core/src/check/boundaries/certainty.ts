@@ -4,6 +4,7 @@ import {
   endsClause,
   endsSentence,
   isContentWord,
+  isPlace,
   WORK_VERBS,
 } from '../../quantities/wordClasses';
 import { isOneOf, wordSet } from '../../quantities/wordSet';
@@ -261,3 +262,21 @@ export const conditionCertainty = (cue: Cue): Certainty =>
   isOneOf(wordBefore(cue), 'owner customer client he she they twice')
     ? 'possible'
     : 'plain';
+
+/** "Oiling by the parish" names who does it, and "patching by the door" where. */
+export function othersCertainty(cue: Cue): Certainty {
+  if (position(cue) < 0.5) return 'possible';
+  if (opening(cue) === 'their')
+    return closing(cue) === 'will' ? handOffCertainty(cue) : 'plain';
+  const { tokens, from, to } = cue;
+  const wholeClause =
+    endsClause(textAt(tokens, from - 2)) &&
+    [1, 2].some(on => endsClause(textAt(tokens, to + on)));
+  const work = wordBefore(cue).endsWith('ing') && !STATES.has(wordBefore(cue));
+  return wholeClause &&
+    work &&
+    !isPlace(wordAfter(cue)) &&
+    !isOneOf(wordAfter(cue), 'door window sink stairs gate')
+    ? 'plain'
+    : 'possible';
+}

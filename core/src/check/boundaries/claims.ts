@@ -1,3 +1,4 @@
+import { wordGroups } from '../../quantities/wordSet';
 import { nearby } from '../lists';
 import type { DraftPassage } from '../passage';
 import { isPlaceTerm, overlap } from '../terms';
@@ -14,6 +15,10 @@ export interface Claim {
   /** A limit that nothing else in the note explains, and so may be this one in other words. */
   rewording: DraftLimit | undefined;
 }
+
+const DIRECTIONS = wordGroups(
+  'above|below before|after inside|outside left|right upper|lower',
+);
 
 export function claimsOf(said: Limit[], wrote: DraftLimit[]): Claim[] {
   const uses = new Map<DraftLimit, number>();
@@ -50,6 +55,7 @@ const names = (limit: Limit, subject: string[]): number =>
 function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
   if (said.kind === 'condition') return wrote.kind === 'condition';
   if (wrote.kind === 'condition') return wrote.cue === said.cue;
+  if (pointsTheOtherWay(wrote, said)) return false;
   if (subject.length === 0) return wrote.certainty === 'plain';
   const related =
     (said.kind === 'only') === (wrote.kind === 'only') ||
@@ -64,7 +70,12 @@ const closeness = (wrote: DraftLimit, subject: string[]): number =>
   Number(wrote.passage.field === 'scope');
 
 function mayReword(wrote: DraftLimit, said: Limit): boolean {
-  if (said.kind === 'condition' || wrote.kind === 'condition') return false;
+  if (
+    said.kind === 'condition' ||
+    wrote.kind === 'condition' ||
+    pointsTheOtherWay(wrote, said)
+  )
+    return false;
   if (said.kind === 'only') {
     const meant = said.subjects.flat();
     const elsewhere = wrote.subjects
@@ -84,4 +95,18 @@ function mayReword(wrote: DraftLimit, said: Limit): boolean {
     ((said.certainty !== 'plain' || said.cue === 'not') &&
       said.to < said.passage.tokens.length - 1)
   );
+}
+
+/** "Below the rail only" against "above the rail only". */
+function pointsTheOtherWay(wrote: Limit, said: Limit): boolean {
+  if (said.kind !== 'only' || wrote.kind !== 'only') return false;
+  const [one, other] = [said, wrote].map(({ passage, from, to }) =>
+    passage.tokens.slice(Math.max(0, from - 2), to),
+  );
+  return DIRECTIONS.some(pair => {
+    const [meant, written] = [one, other].map(
+      tokens => tokens?.find(({ text }) => pair.includes(text))?.text,
+    );
+    return meant && written && meant !== written;
+  });
 }

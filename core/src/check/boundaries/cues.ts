@@ -9,17 +9,17 @@ const SUPPLIES = `supplies|supplying|provides|providing|handles|handling|does|do
 
 /**
  * Words that limit the work. `only`, `exclude`, `stop`, `handOff` and `condition` do so plainly.
- * `proviso`, `narrow`, `negate` and `party` may limit it, or may just describe the site.
+ * `proviso`, `narrow`, `negate`, `others` and `party` may limit it, or may just describe the site.
  */
 export const LIMIT_CUES = phraseTable({
   only: `only|solely|exclusively, limited|confined|restricted|limit|confine|restrict *? *? to,
     just do|doing? the|that|this|those|these|walls|labor|labour|upstairs|downstairs|front|back, nothing else|more|but, no other`,
   exclude: `exclude~|excl|exclusion+|except|exception|untouched|nic,
-    ${NOT} be? include~|incl|inc|touch~|doing, not covered, i|we dont|wont do, ${NOT} on us|me, 
+    ${NOT} be? include~|incl|inc|touch~|doing, not covered, i|we dont|wont do|go|handle|supply|cover|haul|patch|fix|repair|install, ${NOT} on us|me, 
     ${NOT} part of, ${NOT} in|on this|scope|my|our, not in the price|scope|quote, 
     not my|our job|scope|work, by others|another, someone|somebody else|elses, out|outside of? the|this|our? scope,
     separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co,
-    is|are|be|thats separate, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
+    is|are|be|thats separate, would|will|thatll|thatd be extra, separately, leave|leaving|left *? *? *? *? alone, hands off, off limits,
     stay~ out|off|away, stay~|remain+ put|as|where, other than, everything|everywhere but, dont|never paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother,
  do not paint|cut|remove|move|disturb|replace|open|spray|dig, apart from, skip|skipping`,
   stop: `stop+|stopping|ends|ending|terminate|terminating *? at|before|where, stop+|stopping short|there,
@@ -30,6 +30,7 @@ export const LIMIT_CUES = phraseTable({
   condition: `provided the|that|they|he|she|it+, as|so long as, only if|once, subject to, pending|assuming|contingent,
  dont|not order|start|begin|proceed *? *? until|till|before`,
   proviso: 'if|once|after|when|until|unless|provided|must|first|depend~',
+  others: `by the|their|his|her, their *? will|does|handles|terminates|connects|installs|finishes|programs|supplies|paints|hooks`,
   narrow: 'just|alone|strictly, up|down to the, thats it|all',
   negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}, w / o, leave~|stay~,
     be|is|are left, left in|as|for|to, remain+|keep~|kept|retain~|reuse~,

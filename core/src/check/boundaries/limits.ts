@@ -9,6 +9,7 @@ import {
   handOffCertainty,
   negationCertainty,
   onlyCertainty,
+  othersCertainty,
   stopCertainty,
   type Certainty,
 } from './certainty';
@@ -40,6 +41,7 @@ const CUES = {
   handOff: { kind: 'handOff', certaintyOf: handOffCertainty },
   condition: { kind: 'condition', certaintyOf: conditionCertainty },
   proviso: { kind: 'condition', certaintyOf: merelyPossible },
+  others: { kind: 'handOff', certaintyOf: othersCertainty },
   party: { kind: 'handOff', certaintyOf: merelyPossible },
 } as const;
 const GENERAL_TERMS = wordSet('repair area side room');
@@ -63,11 +65,22 @@ export function limitsIn<In extends Passage>(passage: In): Limit<In>[] {
     )
       return [];
     const cue = { tokens, numeric, from, to };
+    const certainty = CUES[tag].certaintyOf(cue);
+    // "By the door" is no hint of a limit, but "done by the parish" is.
+    if (
+      tag === 'others' &&
+      certainty === 'possible' &&
+      !(
+        textAt(tokens, from - 1).endsWith('ed') ||
+        hasAt(tokens, from - 1, 'done out is be')
+      )
+    )
+      return [];
     const subjects = subjectsOf(tokens, cue, numeric);
     return {
       passage,
       kind: CUES[tag].kind,
-      certainty: CUES[tag].certaintyOf(cue),
+      certainty,
       cue: textAt(tokens, from),
       subjects: subjects
         .map(subject => telling(termsIn(passage, subject)))

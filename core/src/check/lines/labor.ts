@@ -24,7 +24,7 @@ interface Crew extends Run {
 const WORKERS = wordSet(`
   guy+ man men people person+ worker+ tech techs technician+ lads blokes hands fellas helper+
   laborer+ labourer+ installers electrician+ plumber+ painter+ carpenter+ roofers fitters masons
-  tilers joiners sparkies chippies apprentices journeymen mechanics engineers crew`);
+  tilers joiners sparkies chippies apprentices journeymen mechanics flaggers engineers crew`);
 const SPOKEN_TO = wordSet(
   'told called asked texted showed rang to for with at',
 );
@@ -32,13 +32,13 @@ const WITH_THE_SPEAKER = phraseList(`
   me|myself and|&|+|plus, both of us`);
 const NOT_WORK = wordSet(`
   dry dries drying cure~ soak+ sit+ wait notice ago old every within outage shutoff shutdown
-  closed open stay+ rated rating fire battery backup timer warranty between recoat acclimate
+  closed open stay+ rated rating fire battery backup timer warranty between timed failed recoat acclimate
   settle later late early ahead advance leaking running ran runs away`);
 const WORK = wordSet(
-  'labor labour work took take+ spent time extra more additional add+ another',
+  'labor labour work took take+ spent extra more additional add+ another',
 );
 const WAITING_BEFORE = phraseList(
-  'leave it|them? for, leave it|them, leave, after, off|down|out for about|approximately|around, off|down|out for, without water|power|heat for',
+  'leave it|them? for, leave it|them, leave, after, dehu+|dehumidifier+|movers for, off|down|out for about|approximately|around, off|down|out for, without water|power|heat for',
 );
 const WAITING_AFTER = phraseList(
   'to dry|cure|set|harden, dry|drying|cure|curing|set time, before|apart',
@@ -68,9 +68,16 @@ export function laborIn(tokens: Tokens, figures: Figure[]): Labor[] {
     crews.delete(to);
     crews.set(from, { from, to, people: 1 + (others?.people ?? 1) });
   }
-  return firm.flatMap(figure => {
+  return firm.flatMap((figure, index) => {
     const unit = figure.parts.at(-1)?.unit;
     if ((unit !== 'hr' && unit !== 'min') || !isWork(tokens, figure)) return [];
+    // "45 minutes to an hour" is one stretch, counted at its longer end.
+    if (
+      unit === 'min' &&
+      hasAt(tokens, figure.to, 'to or') &&
+      firm[index + 1]?.from === figure.to + 1
+    )
+      return [];
     const values = figure.parts.map(part => part.value);
     // "2 x 3 hrs" is a crew and its hours.
     const times = figure.kind === 'size' ? values.shift() : undefined;

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits';
-import type { Figure } from '../../quantities/figure';
+import type { Figure, Part } from '../../quantities/figure';
 import { priceSense } from '../../quantities/prices';
 import { thingOf, thingRun } from '../../quantities/things';
 import {
@@ -21,7 +21,7 @@ const SIZES_ONLY = wordSet('in mm cm mil mm² mi km');
 const POSITIONS = wordSet(`
   wide tall high deep long thick apart away higher lower left short back centres centers oc aff
   times trips visits places spots areas sides rooms bedrooms bathrooms floors stories storeys
-  things ways people kids tenants ones options closer further`);
+  things ways people kids tenants ones options closer further square layers colors colours`);
 const PLACED_BY = wordSet(
   'a an the at up down over by within every is was than from',
 );
@@ -29,7 +29,7 @@ const SIZING_UNITS = wordSet('foot footer gallon yard metre meter litre liter');
 const SOLD_WHOLE = wordSet(
   'heater tank cylinder dumpster skip gate ladder door vanity ceiling+ tub',
 );
-const NOT_NAMES = wordSet('more extra additional new');
+const NOT_NAMES = wordSet('more extra additional new same');
 const NAME_ENDS =
   /(?:[^e]ed|ly)$|^(?:figure|call|add|run|take|takes|took|make|put|let|scratch|hang|left|right)$/;
 
@@ -52,21 +52,7 @@ export function materialsIn(
       continue;
     const name = nameAfter(tokens, figure, starts);
     const named = name.to > name.from;
-    const last = textAt(tokens, name.to - 1);
-    if (
-      named &&
-      (POSITIONS.has(textAt(tokens, name.from)) || POSITIONS.has(last))
-    )
-      continue;
-    if (
-      part.unit
-        ? !named && dimensionOf(part.unit) === 'length'
-        : !named ||
-          (part.value === 1
-            ? isPlace(last)
-            : !isPlural(last) && name.to - name.from < 2)
-    )
-      continue;
+    if (!namesGoods(tokens, part, name)) continue;
     done = named ? name.to : figure.to;
     const { start, end } = spanOf(tokens, name);
     lines.push({
@@ -89,7 +75,12 @@ function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
     return false;
   if (!unit)
     return (
-      Number.isInteger(value) && !hasAt(tokens, figure.from - 1, 'a an at')
+      Number.isInteger(value) &&
+      !hasAt(
+        tokens,
+        figure.from - 1,
+        'a an at was spaces units rooms floors buildings',
+      )
     );
   const dimension = dimensionOf(unit) ?? '';
   if (!SOLD_BY.has(dimension) || SIZES_ONLY.has(unit)) return false;
@@ -105,6 +96,17 @@ function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
   return (
     !PLACED_BY.has(textAt(tokens, figure.from - 1)) && dimension !== 'weight'
   );
+}
+
+function namesGoods(tokens: Tokens, { value, unit }: Part, name: Run): boolean {
+  const words = tokens.slice(name.from, name.to);
+  const [first, last] = [words[0]?.text, words.at(-1)?.text];
+  if (!first || !last) return unit !== null && dimensionOf(unit) !== 'length';
+  if (POSITIONS.has(first) || POSITIONS.has(last) || first === 'btu')
+    return false;
+  if (unit || isPlural(last)) return true;
+  // A large number before a singular is a year, a model or a room.
+  return value === 1 ? !isPlace(last) : words.length > 1 && value < 100;
 }
 
 /** The product's name, with any size in it: "of 1/2 pex", "8 ft rods". */
@@ -129,6 +131,8 @@ function nameAfter(
     (endsInPlural || to === words.from || !NAME_ENDS.test(textAt(tokens, to)))
   )
     to++;
+  // "T&G".
+  if (textAt(tokens, to) === '&' && tokens[to + 1]?.gap === 'none') to += 2;
   const label = starts.get(to);
   return {
     from,

@@ -1,5 +1,5 @@
 import type { Figure } from '../../quantities/figure';
-import { isApiece, priceSense } from '../../quantities/prices';
+import { evidentPrice, isApiece } from '../../quantities/prices';
 import { spanOf, type Tokens } from '../../quantities/tokens';
 import type { Span } from '../types';
 
@@ -16,7 +16,7 @@ export function namedPrices(tokens: Tokens, figures: Figure[]): NamedPrice[] {
     const price =
       !figure.retracted &&
       figure.parts[0]?.unit !== '%' &&
-      priceSense(tokens, figure);
+      evidentPrice(tokens, figure);
     if (!price) return [];
     return {
       span: spanOf(tokens, { from: figure.from, to: price.to }),

@@ -106,6 +106,7 @@ export function plausible(one: Mention, other: Mention): boolean {
       (!other.part.unit && overlap(one.thing, other.thing) > 0)
     );
   }
+  if (other.figure.kind === 'ordinal') return false;
   if (one.figure.kind === 'size') return other.figure.kind === 'size';
   return one.part.unit
     ? sameUnit(one, other)
