@@ -30,6 +30,27 @@ const modelSchema = z.object({
   MODEL_LENGTH_FIELD: z.enum(LENGTH_FIELDS).optional(),
 });
 
+const proxySchema = z
+  .union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ])
+  // Fastify refuses a range that holds every address.
+  .refine(proxy => !proxy.endsWith('/0'));
+
+const proxiesSchema = z
+  .string()
+  .refine(
+    list =>
+      list
+        .split(',')
+        .every(proxy => proxySchema.safeParse(proxy.trim()).success),
+    "must be your proxies' IP addresses or ranges, or loopback, with commas between",
+  );
+
 export const serverSchema = z.object({
   ...listeningSchema.shape,
   DATABASE_URL: z
@@ -45,7 +66,7 @@ export const serverSchema = z.object({
   MAIL_FROM: z.string().includes('@', { error: 'must hold an email address' }),
   ...modelSchema.shape,
   PHOTO_DIR: z.string(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxiesSchema.optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 

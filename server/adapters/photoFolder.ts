@@ -1,4 +1,4 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PhotoStore } from '../src/photos/store';
 
@@ -14,6 +14,14 @@ export function createPhotoFolder(dir: string): PhotoStore {
     },
     read: async (userId, file) =>
       (await open(join(dir, userId, file))).createReadStream(),
+    sizeOf: (userId, file) =>
+      stat(join(dir, userId, file)).then(
+        ({ size }) => size,
+        (error: NodeJS.ErrnoException) => {
+          if (error.code === 'ENOENT') return null;
+          throw error;
+        },
+      ),
     remove: (userId, file) => rm(join(dir, userId, file), { force: true }),
     removeAccount: userId =>
       // An upload that is still running can put a file in just before the folder goes.

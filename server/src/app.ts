@@ -1,9 +1,7 @@
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import { DRAFT_DEADLINE_MS, LIMITS, SERVER_TIME_HEADER } from '@sayslip/core';
 import fastify, { type FastifyReply } from 'fastify';
 import {
-  jsonSchemaTransform,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -16,6 +14,7 @@ import {
   entitlementRoutes,
   storeNotificationRoutes,
 } from './entitlements';
+import { acceptEmptyBodies } from './http/emptyBodies';
 import { replyWithError } from './http/errorReplies';
 import { ApiError } from './http/errors';
 import {
@@ -23,6 +22,7 @@ import {
   OneLinePerRequest,
   type LogOptions,
 } from './http/logging';
+import { describeRoutes } from './http/openApi';
 import { serviceRoutes } from './http/serviceRoutes';
 import type { App } from './http/types';
 import { photoRoutes } from './photos';
@@ -67,6 +67,7 @@ export async function buildApp(
       replyWithError(error, request, stamped(reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and fill the OpenAPI page. Replies are not parsed again.
   app.setSerializerCompiler(() => data => JSON.stringify(data));
@@ -83,16 +84,7 @@ export async function buildApp(
   });
 
   await app.register(helmet);
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Sayslip API', version: '1.0.0' },
-      components: {
-        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await describeRoutes(app);
 
   const entitlements = createEntitlements({ ...deps, log: app.log });
   serviceRoutes(app, deps);

@@ -185,6 +185,7 @@ test.each([
     }),
   ],
   ['a null reason', drafts({ reason: null })],
+  ['a placeholder for a reason', drafts({ reason: 'N/A' })],
   ['fields of its own', drafts({ used: 0, total: '$90' })],
   [
     'text that cannot be stored',
@@ -197,6 +198,48 @@ test.each([
     used: 1,
     allowance: 3,
   });
+});
+
+describe.each([
+  [{ title: '' }, ['title']],
+  [{ approvalWording: ' ' }, ['approvalWording']],
+  [
+    { title: '', scope: "I'm sorry, but I can't help.", approvalWording: '' },
+    ['title', 'approvalWording'],
+  ],
+  ...['...', 'N/A', 'None.', '\u200b', '\u3164'].map(scope => [
+    { scope },
+    ['scope'],
+  ]),
+])('an answer with %j', (fields, empty) => {
+  test('is asked for once more, naming what is empty', async () => {
+    model.script(drafts(fields), drafts());
+    expect((await askForDraft(user)).body).toMatchObject({ ...DRAFT, used: 1 });
+    const { content } = model.requests[1].body.messages.at(-1);
+    expect(content.match(/\w+(?= is empty)/g)).toEqual(empty);
+  });
+
+  test('fails for free the second time', async () => {
+    model.script(drafts(fields));
+    await expectFreeFailure(502);
+  });
+});
+
+test.each([
+  '移动插座',
+  '塗',
+  'Перенести розетки',
+  'نقل المقابس',
+  'सॉकेट हटाएँ',
+  'ย้ายเต้ารับ',
+  '콘센트 이동',
+  'جابه\u200cجایی پریز',
+])('a draft that says %s is not taken for empty', async words => {
+  const draft = { title: words, scope: words, approvalWording: words };
+  model.script(drafts(draft));
+  const body = { ...NOTE, roughNote: words };
+  expect((await askForDraft(user, { body })).body).toMatchObject(draft);
+  expect(model.requests).toHaveLength(1);
 });
 
 describe('nothing is charged, and the same key can try again, after', () => {

@@ -38,6 +38,13 @@ test.each([
   ],
   ['POST /auth/request', 400, 'email', { body: { email: 'a\0@example.com' } }],
   ['POST /auth/request', 400, 'body', {}],
+  ['POST /auth/request', 400, 'body', { body: '' }],
+  [
+    'POST /auth/verify',
+    400,
+    'code: Too big',
+    { body: { email: 'a@example.com', code: '1'.repeat(100_000) } },
+  ],
   ['POST /auth/request', 400, 'JSON', { body: '{"email":' }],
   [
     'POST /auth/request',
@@ -106,6 +113,31 @@ test.each([
   expect(Number(reply.headers.get(SERVER_TIME_HEADER))).toBe(
     server.clock.now().getTime(),
   );
+});
+
+test.each(['POST /auth/sign-out', 'DELETE /account'])(
+  '%s takes an empty body that is labelled as JSON',
+  async route => {
+    const { call } = await server.signIn();
+    expect((await call(...route.split(' '), { body: '' })).status).toBe(204);
+    expect((await call('GET', '/account')).status).toBe(401);
+  },
+);
+
+test('OpenAPI lists 401 where a session is needed, and 400 where input is taken', async () => {
+  const { paths } = (await server.call('GET', '/openapi.json')).body;
+  const operations = Object.values(paths).flatMap(Object.values);
+  for (const { requestBody, parameters, responses } of operations) {
+    expect('400' in responses).toBe(Boolean(requestBody || parameters));
+  }
+  for (const { responses } of operations.filter(each => each.security)) {
+    expect(responses).toHaveProperty('401');
+  }
+  expect(Object.keys(paths['/tickets'].get.responses)).toEqual([
+    '200',
+    '400',
+    '401',
+  ]);
 });
 
 test('OpenAPI describes the routes from their schemas, and all but a few need a session', async () => {

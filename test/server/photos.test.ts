@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, rm, truncate } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
@@ -76,6 +76,23 @@ describe('uploading', () => {
     expect((await download(id)).body).toEqual(TINY_PNG);
     expect(await files()).toHaveLength(1);
   });
+
+  test.each([
+    ['gone', file => rm(file)],
+    ['cut short', file => truncate(file, 10)],
+  ])(
+    'a photo whose file is %s is a 404 until it is sent again',
+    async (_, damage) => {
+      const id = randomUUID();
+      await upload(id);
+      await damage(join(server.photoDir, user.user.id, ...(await files())));
+      expect((await download(id)).status).toBe(404);
+      const replies = await Promise.all([upload(id), upload(id), upload(id)]);
+      expect(replies.map(reply => reply.status)).toEqual([200, 200, 200]);
+      expect((await download(id)).body).toEqual(TINY_PNG);
+      expect(await files()).toHaveLength(1);
+    },
+  );
 
   test.each([
     ['a page', () => upload(randomUUID(), '<html>'), 415, /JPEG or a PNG/],

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { codeIn } from '../../dev/server/mailbox';
+import { serverSchema } from '../../server/settings';
 import { SPARE_ATTEMPTS } from '../../server/src/drafts/quota';
 import { MINUTE } from '../../server/src/time';
 import { createTestDatabase } from '../support/database';
@@ -41,7 +42,7 @@ beforeAll(async () => {
   ]);
   pair = await Promise.all([
     startInstance({ MODEL_PROVIDER: 'Example AI' }),
-    startInstance(),
+    startInstance({ TRUST_PROXY: 'loopback, 192.0.2.1,10.0.0.0/8,fd00::/8' }),
   ]);
 });
 afterAll(async () => {
@@ -81,15 +82,26 @@ describe('at start, the server', () => {
       AUTH_SECRET: 'hunter2',
       SMTP_URL: 'me:hunter2@mail',
       PORT: 'eighty',
+      TRUST_PROXY: 'true',
     });
     expect(await instance.exited).toBe(1);
     expect(instance.output().match(/^\w+(?=: must)/gm)).toEqual([
       'PORT',
       'AUTH_SECRET',
       'SMTP_URL',
+      'TRUST_PROXY',
     ]);
     expect(instance.output()).not.toContain('hunter2');
   });
+
+  test.each(['1', 'nginx', '10.0.0.1,', '10.0.0.0/33', '0.0.0.0/0'])(
+    'refuses TRUST_PROXY=%s',
+    value => {
+      expect(serverSchema.shape.TRUST_PROXY.safeParse(value).success).toBe(
+        false,
+      );
+    },
+  );
 
   test.each([
     ['PHOTO_DIR', () => __filename],

@@ -56,6 +56,40 @@ test('case and spaces in an address or a code make no difference', async () => {
   expect(second.body.user).toEqual(first.body.user);
 });
 
+test.each([
+  ['dana @example. com', 'dana@example.com'],
+  ['\u202ada\u200bna@exam\u00adple.com\ufffc\u202c', 'dana@example.com'],
+  ['ｄａｎａ＠example.com', 'dana@example.com'],
+  ['Smith&Sons@example.com', 'smith&sons@example.com'],
+  ['dana@BU\u0308CHER.example', 'dana@bücher.example'],
+  ['dana@xn--bcher-kva.example', 'dana@bücher.example'],
+])('%j signs in as %s', async (typed, address) => {
+  const code = await mailedCode(typed);
+  expect(server.mails.at(-1).to).toBe(address);
+  expect((await verify(code, typed)).body.user.email).toBe(address);
+});
+
+test.each([
+  'dana@example.com pat@example.com',
+  'dana,pat@example.com',
+  'dana，pat@example.com',
+  'dana;pat@example.com',
+  'crew:pat@example.com',
+  'Dana <dana@example.com>',
+  '"dana"@example.com',
+  'dana(home)@example.com',
+  'dana%example.org@example.com',
+  'dana@example.com\r\nBcc: pat',
+  'dana..r@example.com',
+  'dana@example',
+  'dana@xn--a.example',
+  `${'a'.repeat(250)}@example.com`,
+])('address %# is not one mailbox, and gets no mail', async address => {
+  const sent = server.mails.length;
+  expect((await ask(address)).body.message).toMatch(/^email: /);
+  expect(server.mails).toHaveLength(sent);
+});
+
 test('a code works once, even when it is sent ten times at once', async () => {
   const code = await mailedCode();
   const answers = await atOnce(10, () => verify(code));

@@ -1,3 +1,4 @@
+import { emailSchema } from '@sayslip/core';
 import { createSmtpMailer, requiresTls } from '../../server/adapters/smtp';
 import { startScriptedSmtp } from '../support/scriptedSmtp';
 
@@ -10,8 +11,8 @@ let smtp;
 
 afterEach(() => smtp.close());
 
-const sendTo = url =>
-  createSmtpMailer({ url, from: 'Sayslip <codes@example.com>' }).send(MAIL);
+const sendTo = (url, mail = MAIL) =>
+  createSmtpMailer({ url, from: 'Sayslip <codes@example.com>' }).send(mail);
 
 test('delivers a mail, with the login in the address', async () => {
   smtp = await startScriptedSmtp({
@@ -30,6 +31,17 @@ test('delivers a mail, with the login in the address', async () => {
       MAIL.text,
     ]),
   );
+});
+
+test.each([
+  'smith&sons@example.com',
+  "a#$&'*+/=^_`{|}~-.z@example.com",
+  'dana@bücher.example',
+  'dana@例え.example',
+])('%s is exactly one recipient', async address => {
+  smtp = await startScriptedSmtp();
+  await sendTo(smtp.url, { ...MAIL, to: emailSchema.parse(address) });
+  expect(smtp.received).toMatchObject([{ to: [address] }]);
 });
 
 test("a refusal rejects with its status, and without the server's words", async () => {

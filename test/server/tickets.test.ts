@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { deletedVersionOf, LIMITS, reopenTicket } from '@sayslip/core';
+import {
+  deletedVersionOf,
+  LIMITS,
+  reopenTicket,
+  ticketChangesSchema,
+} from '@sayslip/core';
 import approvedExample from '../../docs/examples/approved-ticket.json';
 import draftExample from '../../docs/examples/draft-ticket.json';
+import {
+  recordOn,
+  startOfflinePhone,
+  writeDraft,
+} from '../support/offlinePhone';
 import { startTestServer } from '../support/server';
 import { approved, draftTicket, laborLine, photo } from '../support/tickets';
 
@@ -110,6 +120,37 @@ describe('storing', () => {
     expect((await put({ ...merged, updatedAt: LATER })).status).toBe(200);
   });
 
+  test('ten devices that each fill a draft, after many retakes, merge into a valid one', async () => {
+    const draft = draftTicket();
+    for (let device = 0; device < 10; device++) {
+      await put({
+        ...draft,
+        photos: many(LIMITS.photos, () => photo()),
+        removedPhotoIds: many(200, () => randomUUID()),
+      });
+    }
+    const [merged] = ticketChangesSchema.parse(await pull()).tickets;
+    expect(merged.photos).toHaveLength(10 * LIMITS.photos);
+    expect((await put({ ...merged, updatedAt: LATER })).status).toBe(200);
+    expect((await remove(merged)).status).toBe(200);
+  });
+
+  test.each([
+    ['photos', LIMITS.mergedPhotos, () => photo()],
+    ['removedPhotoIds', LIMITS.removedPhotos, () => randomUUID()],
+  ])(
+    'a merge past the limit on %s is refused, and pulls stay valid',
+    async (list, limit, make) => {
+      const full = draftTicket({ [list]: many(limit, make) });
+      await put(full);
+      expect(await put({ ...full, [list]: [make()] })).toMatchObject({
+        status: 400,
+        body: { message: expect.stringContaining(String(limit)) },
+      });
+      expect(ticketChangesSchema.parse(await pull()).tickets).toEqual([full]);
+    },
+  );
+
   test('parallel approvals of one draft are all kept', async () => {
     const draft = draftTicket();
     const versions = many(12, () => approved(draft));
@@ -161,6 +202,18 @@ describe('numbers', () => {
     await put(approved());
     expect(await numberGiven({ ...free, updatedAt: LATER })).toBe(3);
     expect(await numberGiven({ ...clashing, updatedAt: LATER })).toBe(13);
+  });
+
+  test('after the highest number, the server and the phone still give a valid one', async () => {
+    const number = LIMITS.ticketNumber;
+    await put(draftTicket({ number }));
+    const phone = await startOfflinePhone();
+    writeDraft(phone, { number });
+    const { ticket } = recordOn(phone, writeDraft(phone));
+    phone.stop();
+    expect(ticket.number).toBe(number);
+    expect(await numberGiven(ticket)).toBe(number);
+    expect(ticketChangesSchema.parse(await pull()).tickets).toHaveLength(2);
   });
 
   test('drafts that arrive together get numbers in a row', async () => {
@@ -226,6 +279,8 @@ describe('bad input', () => {
     [{ laborLines: many(LIMITS.lines, () => laborLine()) }, /at most 200/],
     [{ number: 2 ** 31 }, /number: /],
     [{ updatedAt: 'yesterday' }, /updatedAt: /],
+    [{ updatedAt: '9999-12-31T23:59:59-05:00' }, /updatedAt: .*9999/],
+    [{ createdAt: '0000-01-01T00:00:00+05:00' }, /createdAt: .*0000/],
     [{ status: 'approved' }, /approval: /],
   ])('ticket %# is refused by its cause', async (fields, cause) => {
     expect(await put(draftTicket(fields))).toMatchObject({
@@ -248,6 +303,21 @@ describe('bad input', () => {
       body: { message: expect.stringMatching(cause) },
     });
   });
+
+  test.each([
+    ['PUT', 'photos'],
+    ['PUT', 'removedPhotoIds'],
+    ['DELETE', 'photoIds'],
+    ['DELETE', 'removedPhotoIds'],
+  ])(
+    '%s refuses a huge list of %s by its length, without reading it',
+    async (method, list) => {
+      const body = draftTicket({ [list]: Array(400_000).fill(0) });
+      const reply = await user.call(method, `/tickets/${body.id}`, { body });
+      expect(reply.status).toBe(400);
+      expect(reply.body.message).toMatch(new RegExp(`^${list}: Too big[^;]*$`));
+    },
+  );
 
   test('any other text comes back exactly', async () => {
     const scope = `3/4" PEX & tee <behind wall> Zoë O'Neil 李 🔧 \\u0000 "]}, $1\n\t\u2028`;

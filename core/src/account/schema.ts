@@ -10,12 +10,21 @@ export const SIGN_IN_CODE_DIGITS = 6;
 /** Every reply carries the server's clock in this header, in epoch milliseconds. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+const EMAIL_CHARS = 254;
+const UNSEEN = /[\s\p{Default_Ignorable_Code_Point}\ufffc]/gu;
+// Has nothing that mail software reads as a list, a name, a route (% and !) or an encoded word (?).
+const ONE_MAILBOX =
+  /^[\w#$&'*+/=^`{|}~-]+(?:\.[\w#$&'*+/=^`{|}~-]+)*@(?:[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}-]*\.)+\p{L}[\p{L}\p{M}\p{Nd}-]+$/u;
+
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(email => email.replace(UNSEEN, ''))
+  // Checked twice: normalizing is slow on long text, and can lengthen it.
+  .max(EMAIL_CHARS, { abort: true })
+  .normalize('NFKC')
   .toLowerCase()
-  .max(254)
-  .check(z.email());
+  .max(EMAIL_CHARS)
+  .check(z.email({ pattern: ONE_MAILBOX }));
 
 export const userSchema = z.object({
   id: idSchema,

@@ -6,7 +6,12 @@ import { idSchema, textSchema, timeSchema } from '../text';
 
 const shortText = textSchema(LIMITS.shortText);
 const longText = textSchema(LIMITS.longText);
-const counter = z.int().min(1).max(1_000_000_000);
+const counter = z.int().min(1).max(LIMITS.ticketNumber);
+
+/** At the limit tickets share a number, and their references tell them apart. */
+export function nextTicketNumber(highest: number): number {
+  return Math.min(highest + 1, LIMITS.ticketNumber);
+}
 
 export const ticketTypeSchema = z.enum(['changeOrder', 'tm']);
 
@@ -70,8 +75,8 @@ export const ticketFieldsSchema = z.object({
   taxPercent: amountSchema('percent'),
   laborLines: z.array(laborLineSchema).max(LIMITS.lines),
   materialLines: z.array(materialLineSchema).max(LIMITS.lines),
-  photos: z.array(photoSchema),
-  removedPhotoIds: z.array(idSchema).default([]),
+  photos: z.array(photoSchema).max(LIMITS.mergedPhotos),
+  removedPhotoIds: z.array(idSchema).max(LIMITS.removedPhotos).default([]),
   approval: approvalSchema.nullable().default(null),
   business: businessSchema.nullable().default(null),
   /** Set on a version that lost a merge and was kept: the ticket it lost to. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { idSchema, timeSchema } from '../text';
 import { ticketFieldsSchema, type Ticket } from './schema';
 
@@ -6,8 +7,8 @@ import { ticketFieldsSchema, type Ticket } from './schema';
 export const deletedVersionSchema = z.object({
   approvalId: idSchema.nullable().default(null),
   updatedAt: timeSchema,
-  photoIds: z.array(idSchema).default([]),
-  removedPhotoIds: z.array(idSchema).default([]),
+  photoIds: z.array(idSchema).max(LIMITS.mergedPhotos).default([]),
+  removedPhotoIds: z.array(idSchema).max(LIMITS.removedPhotos).default([]),
 });
 
 export type DeletedVersion = z.infer<typeof deletedVersionSchema>;

@@ -1,13 +1,29 @@
-import { emailSchema, sessionSchema, SIGN_IN_CODE_DIGITS } from '@sayslip/core';
+import { domainToUnicode } from 'node:url';
+import {
+  emailSchema,
+  LIMITS,
+  sessionSchema,
+  SIGN_IN_CODE_DIGITS,
+} from '@sayslip/core';
 import { z } from 'zod';
 import type { Deps } from '../deps';
 import { errorSchema, unauthorized } from '../http/errors';
+import { describeError } from '../http/openApi';
 import type { App } from '../http/types';
 import { redeemCode, sendCode } from './codes';
 import { bearerOf, endSession, refreshSession, startSession } from './sessions';
 
+/** A domain's `xn--` spelling names the same mailbox, so it opens the same account. */
+const addressSchema = emailSchema
+  .transform(email =>
+    email.replace(/[^@]+$/, domain => domainToUnicode(domain)),
+  )
+  .pipe(emailSchema);
+
 const codeSchema = z
   .string()
+  // Normalizing is slow on long text.
+  .max(LIMITS.shortText, { abort: true })
   .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
   .regex(
     new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`),
@@ -20,7 +36,7 @@ export function signInRoutes(app: App, deps: Deps): void {
     {
       schema: {
         summary: 'Email a one-time code',
-        body: z.object({ email: emailSchema }),
+        body: z.object({ email: addressSchema }),
         response: { 204: z.undefined(), 429: errorSchema, 502: errorSchema },
       },
     },
@@ -35,8 +51,8 @@ export function signInRoutes(app: App, deps: Deps): void {
     {
       schema: {
         summary: 'Swap a code for a session',
-        body: z.object({ email: emailSchema, code: codeSchema }),
-        response: { 200: sessionSchema, 400: errorSchema, 429: errorSchema },
+        body: z.object({ email: addressSchema, code: codeSchema }),
+        response: { 200: sessionSchema, 429: errorSchema },
       },
     },
     async ({ body }) => {
@@ -64,6 +80,7 @@ export function requireSignIn(scope: App, deps: Deps): void {
   scope.decorateRequest('sessionId', '');
   scope.addHook('onRoute', route => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
+    describeError(route, 401);
   });
   scope.addHook('onRequest', async request => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];

@@ -1,12 +1,33 @@
-import { cleanText, draftSchema, type Draft } from '@sayslip/core';
+import {
+  cleanText,
+  draftSchema,
+  type Draft,
+  type DraftField,
+} from '@sayslip/core';
 import { ModelError } from './model';
+
+const REQUIRED: DraftField[] = ['title', 'scope', 'approvalWording'];
+// Some invisible characters, such as the Hangul filler, count as letters.
+const NOT_WRITING = /[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu;
+const PLACEHOLDER = /^(na|notapplicable|none|null|undefined|unknown|tbd)?$/i;
+
+/** A field that says nothing, such as "..." or "N/A", is read as empty. */
+function readField(text: string): string {
+  return PLACEHOLDER.test(text.replace(NOT_WRITING, ''))
+    ? ''
+    : cleanText(text).trim();
+}
+
+export function emptyFields(draft: Draft): DraftField[] {
+  return REQUIRED.filter(field => draft[field] === '');
+}
 
 /** A provider that ignores the schema may put a code fence or a sentence around the object. */
 export function readAnswer(answer: string): Draft {
   const json = answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
   try {
     const fields = JSON.parse(json, (_name, value) =>
-      typeof value === 'string' ? cleanText(value).trim() : value,
+      typeof value === 'string' ? readField(value) : value,
     );
     return draftSchema.parse({ ...fields, reason: fields.reason ?? '' });
   } catch {

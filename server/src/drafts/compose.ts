@@ -4,7 +4,7 @@ import {
   type DraftRequest,
   type Finding,
 } from '@sayslip/core';
-import { readAnswer } from './answer';
+import { emptyFields, readAnswer } from './answer';
 import { ModelError, type ChatMessage, type Model } from './model';
 import { ANSWER_SCHEMA, correctionMessages, draftingMessages } from './prompt';
 
@@ -15,7 +15,7 @@ interface Checked {
 
 function mayBeShown({ draft, findings }: Checked): boolean {
   return (
-    draft.scope !== '' &&
+    emptyFields(draft).length === 0 &&
     findings.every(({ kind }) => kind !== 'price' && kind !== 'legal')
   );
 }
@@ -43,7 +43,9 @@ export async function composeDraft(
     .filter(mayBeShown)
     .sort((a, b) => a.findings.length - b.findings.length);
   if (!better) {
-    throw new ModelError('The draft has a price, legal wording or no scope.');
+    throw new ModelError(
+      'The draft has a price, legal wording or an empty field.',
+    );
   }
   return better.draft;
 }

@@ -58,11 +58,13 @@ export async function draftFor(
   order: Order,
   recheck = false,
 ): Promise<DraftReply> {
-  const { userId, request, idempotencyKey } = order;
+  const { userId, request, idempotencyKey, signal } = order;
   const { entitlement, subscriptionKeys } = await drafting.entitlements.current(
     userId,
-    { recheck },
+    recheck ? { recheckUntil: signal } : {},
   );
+  // The store has not said that the plan is unchanged, so this is no 402.
+  if (recheck && signal.aborted) throw draftFailed(504);
   const allowance = entitlement.monthlyAllowance;
   const attempt = {
     id: randomUUID(),

@@ -1,4 +1,5 @@
 import type { Draft, DraftRequest, Finding, FindingKind } from '@sayslip/core';
+import { emptyFields } from './answer';
 import type { ChatMessage } from './model';
 
 const PURPOSE: Record<DraftRequest['type'], string> = {
@@ -85,7 +86,7 @@ export function correctionMessages(
 ): ChatMessage[] {
   const lines = [
     'A check against the note found these faults in your answer:',
-    ...(draft.scope ? [] : ['- The scope is empty. Describe the work.']),
+    ...emptyFields(draft).map(field => `- Your ${field} is empty. Write it.`),
     ...findings.map(finding => describe(finding, request.roughNote, draft)),
     'Answer again with the whole JSON object. Mend these and change nothing else.',
   ];

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { StoreName } from '@sayslip/core';
 import { ApiError } from '../http/errors';
 import { SECOND } from '../time';
@@ -23,6 +24,14 @@ export function waitBriefly(work: Promise<void>): Promise<void> {
     const timer = setTimeout(resolve, PATIENCE);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+/** Stops waiting when `signal` aborts; the work itself goes on. */
+export async function waitUntil(
+  signal: AbortSignal,
+  work: Promise<void>,
+): Promise<void> {
+  if (!signal.aborted) await Promise.race([work, once(signal, 'abort')]);
 }
 
 /** Puts a question to a store, and turns its failures into the API's refusals. */

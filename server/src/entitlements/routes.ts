@@ -15,7 +15,6 @@ export function entitlementRoutes(app: App, entitlements: Entitlements): void {
         body: z.object({ store, receipt: z.string().trim() }),
         response: {
           200: entitlementSchema,
-          400: errorSchema,
           409: errorSchema,
           429: errorSchema,
           503: errorSchema,
@@ -38,7 +37,7 @@ export function storeNotificationRoutes(
         summary: "Take a store's signed notice that a subscription changed",
         params: z.object({ store }),
         body: z.object({ signedPayload: z.string() }),
-        response: { 204: z.undefined(), 400: errorSchema, 503: errorSchema },
+        response: { 204: z.undefined(), 503: errorSchema },
       },
     },
     async ({ params, body }, reply) => {

@@ -3,7 +3,13 @@ import { spend, type Budget } from '../auth/budgets';
 import { ApiError } from '../http/errors';
 import { MINUTE } from '../time';
 import type { Context } from './context';
-import { applyReading, askStore, reread, waitBriefly } from './readings';
+import {
+  applyReading,
+  askStore,
+  reread,
+  waitBriefly,
+  waitUntil,
+} from './readings';
 import { rowsOfUser } from './records';
 import { entitlementOf, subscriptionKeysOf } from './rules';
 import type { SubscriptionRow } from './tables';
@@ -25,8 +31,14 @@ export interface Standing {
 }
 
 export interface Entitlements {
-  /** Asks the store about records that are due or, with `recheck`, about all that can still change. */
-  current(userId: string, options?: { recheck?: boolean }): Promise<Standing>;
+  /**
+   * Asks the store about records that are due, and waits briefly. With `recheckUntil` it asks
+   * about all that can still change, and waits until that signal aborts.
+   */
+  current(
+    userId: string,
+    options?: { recheckUntil?: AbortSignal },
+  ): Promise<Standing>;
   verify(
     userId: string,
     store: StoreName,
@@ -39,16 +51,18 @@ export interface Entitlements {
 
 export function createEntitlements(context: Context): Entitlements {
   const { db, now } = context;
-  const underWay = new Map<string, Promise<void>>();
+  const underWay = new Map<string, Record<'whole' | 'brief', Promise<void>>>();
 
-  /** Callers share one read and its one short wait. */
-  function refresh(row: SubscriptionRow): Promise<void> {
+  /** Callers share one read and, unless they bring a deadline, its one short wait. */
+  function refresh(row: SubscriptionRow, until?: AbortSignal): Promise<void> {
     const name = `${row.store}:${row.id}`;
-    const wait =
-      underWay.get(name) ??
-      waitBriefly(reread(context, row).finally(() => underWay.delete(name)));
-    underWay.set(name, wait);
-    return wait;
+    let read = underWay.get(name);
+    if (!read) {
+      const whole = reread(context, row).finally(() => underWay.delete(name));
+      read = { whole, brief: waitBriefly(whole) };
+      underWay.set(name, read);
+    }
+    return until ? waitUntil(until, read.whole) : read.brief;
   }
 
   function mayRecheck(userId: string): Promise<boolean> {
@@ -58,15 +72,18 @@ export function createEntitlements(context: Context): Entitlements {
     );
   }
 
-  const current: Entitlements['current'] = async (userId, options) => {
+  const current: Entitlements['current'] = async (
+    userId,
+    { recheckUntil } = {},
+  ) => {
     let rows = await rowsOfUser(db, userId);
     const recheck =
-      options?.recheck && rows.length > 0 && (await mayRecheck(userId));
+      recheckUntil && rows.length > 0 && (await mayRecheck(userId));
     const due = rows.filter(
       row => row.check_at && (recheck || row.check_at <= now()),
     );
     if (due.length > 0) {
-      await Promise.all(due.map(refresh));
+      await Promise.all(due.map(row => refresh(row, recheckUntil)));
       rows = await rowsOfUser(db, userId);
     }
     return {

@@ -17,7 +17,33 @@ async function discard(
   await db.deleteFrom('photos').where('file', '=', file).execute();
 }
 
-/** Answers with the photo's id. An id that is already stored keeps its first bytes. */
+interface StoredPhoto {
+  user_id: string;
+  file: string;
+  type: string;
+  bytes: number;
+  /** Its file is missing or cut short, as after a restore from an incomplete copy. */
+  lost: boolean;
+}
+
+async function findPhoto(
+  { db, photos }: Deps,
+  userId: string,
+  id: string,
+): Promise<StoredPhoto | undefined> {
+  const row = await db
+    .selectFrom('photos')
+    .select(['user_id', 'file', 'content_type as type', 'bytes'])
+    .where('user_id', '=', userId)
+    .where('id', '=', id)
+    .$narrowType<{ type: string; bytes: number }>()
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const size = await photos.sizeOf(userId, row.file);
+  return { ...row, lost: size !== row.bytes };
+}
+
+/** Answers with the photo's id. An id that is already stored keeps its first bytes, unless they are lost. */
 export async function addPhoto(
   deps: Deps,
   userId: string,
@@ -32,6 +58,8 @@ export async function addPhoto(
   let photo: ReceivedPhoto | undefined;
   try {
     photo = await receive(bytes => photos.write(userId, row.file, bytes));
+    const earlier = await findPhoto(deps, userId, photo.id);
+    if (earlier?.lost) await discard(deps, earlier);
     await db
       .updateTable('photos')
       .set(photo)
@@ -49,20 +77,20 @@ export async function addPhoto(
 }
 
 export async function openPhoto(
-  { db, photos }: Deps,
+  deps: Deps,
   userId: string,
   id: string,
 ): Promise<{ type: string; bytes: number; stream: Readable }> {
-  const { file, ...facts } = await db
-    .selectFrom('photos')
-    .select(['file', 'content_type as type', 'bytes'])
-    .where('user_id', '=', userId)
-    .where('id', '=', id)
-    .$narrowType<{ type: string; bytes: number }>()
-    .executeTakeFirstOrThrow(
-      () => new ApiError(404, 'not_found', 'This photo has not been uploaded.'),
+  const photo = await findPhoto(deps, userId, id);
+  if (!photo || photo.lost) {
+    throw new ApiError(
+      404,
+      'not_found',
+      'The server does not have this photo.',
     );
-  return { ...facts, stream: await photos.read(userId, file) };
+  }
+  const { type, bytes, file } = photo;
+  return { type, bytes, stream: await deps.photos.read(userId, file) };
 }
 
 /** Notes which photos no ticket or profile names, and removes those that have been so for 90 days. */

@@ -9,6 +9,8 @@ export interface PhotoStore {
     bytes: AsyncIterable<Buffer>,
   ): Promise<void>;
   read(userId: string, file: string): Promise<Readable>;
+  /** Null if the file is missing. */
+  sizeOf(userId: string, file: string): Promise<number | null>;
   /** A missing file is not an error. */
   remove(userId: string, file: string): Promise<void>;
   removeAccount(userId: string): Promise<void>;

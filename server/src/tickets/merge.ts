@@ -23,7 +23,7 @@ export interface Merge {
 const PROGRESS = ['draft', 'approved', 'voided', 'deleted'];
 
 /** The facts that a ticket and a tombstone both have. */
-const outline = (version: Version): DeletedVersion =>
+export const outline = (version: Version): DeletedVersion =>
   version.status === 'deleted' ? version : deletedVersionOf(version);
 
 const union = (a: string[], b: string[]): string[] => [

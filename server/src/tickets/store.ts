@@ -1,9 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
+import { LIMITS, nextTicketNumber } from '@sayslip/core';
 import type { Pool } from 'pg';
-import { mayBeRenumbered, merge, type Merge, type Version } from './merge';
+import { ApiError } from '../http/errors';
+import {
+  mayBeRenumbered,
+  merge,
+  outline,
+  type Merge,
+  type Version,
+} from './merge';
 import { readRow, withTicketsLocked, writeRow, type Queryable } from './rows';
 
 type Outcome = Pick<Merge, 'kept' | 'refused'>;
+
+/** Two valid versions can add up to one that phones would refuse, with its whole page of changes. */
+function refuseIfOvergrown(kept: Version): void {
+  const { photoIds, removedPhotoIds } = outline(kept);
+  const { mergedPhotos, removedPhotos } = LIMITS;
+  if (
+    photoIds.length > mergedPhotos ||
+    removedPhotoIds.length > removedPhotos
+  ) {
+    const message = `photos: a merged ticket holds at most ${mergedPhotos}, and ${removedPhotos} removed ones`;
+    throw new ApiError(400, 'invalid_request', message);
+  }
+}
 
 /** Merges with what is stored now. `write` answers false if that has changed in between. */
 async function prepareMerge(
@@ -13,10 +34,11 @@ async function prepareMerge(
 ): Promise<Merge & { write(): Promise<boolean> }> {
   const reading = await readRow(client, userId, incoming);
   const merged = merge(reading.stored, incoming);
+  refuseIfOvergrown(merged.kept);
   const needsFreeNumber = mayBeRenumbered(reading.stored, merged.kept);
   const kept =
     needsFreeNumber && reading.numberTaken
-      ? { ...merged.kept, number: reading.highestNumber + 1 }
+      ? { ...merged.kept, number: nextTicketNumber(reading.highestNumber) }
       : merged.kept;
   return {
     ...merged,

@@ -1,4 +1,4 @@
-import { newTicket, type Ticket } from '@sayslip/core';
+import { newTicket, nextTicketNumber, type Ticket } from '@sayslip/core';
 import { NO_LOCAL_WORK, type LocalWork } from '../../models/ticketRecord';
 import { currentTime, timeOfEdit } from '../clock';
 import { save } from '../saving';
@@ -44,7 +44,8 @@ export const editTicket =
     dispatch(
       stageOwnChange({
         ...ticket,
-        number: ticket.number || disk.counters().highestNumber + 1,
+        number:
+          ticket.number || nextTicketNumber(disk.counters().highestNumber),
       }),
     );
     void dispatch(save());

@@ -1,10 +1,10 @@
 import { DAY, MINUTE } from '../../../server/src/time';
 import { PERIOD } from '../../support/stores/scriptedServer';
-import { FREE, refusal, worldForTests } from './world';
+import { FREE, rechecking, refusal, worldForTests } from './world';
 
 const world = worldForTests();
 
-async function statementsFor(userId: string, options?: { recheck: true }) {
+async function statementsFor(userId: string, options = {}) {
   let statements = 0;
   const db = world.db.withPlugin({
     transformQuery: ({ node }) => node,
@@ -21,7 +21,7 @@ test('a free account or a fresh record costs one statement and no store call', a
   const free = await world.signIn();
   const { user, purchase } = await world.subscriber('apple', 't25');
   expect(await statementsFor(free.user.id)).toBe(1);
-  expect(await statementsFor(free.user.id, { recheck: true })).toBe(1);
+  expect(await statementsFor(free.user.id, rechecking())).toBe(1);
   expect(await statementsFor(user.user.id)).toBe(1);
   expect(purchase.reads()).toBe(1);
 });

@@ -18,6 +18,10 @@ export const FREE = {
   nextTier: 'free',
 };
 
+export const rechecking = () => ({
+  recheckUntil: new AbortController().signal,
+});
+
 export const refusal = (status: number, code: string) => ({
   status,
   body: { code, message: expect.any(String) },
@@ -73,7 +77,7 @@ async function startWorld() {
     keysOf: async (user: TestUser) =>
       (await entitlements.current(user.user.id)).subscriptionKeys,
     recheck: async (user: TestUser) =>
-      (await entitlements.current(user.user.id, { recheck: true })).entitlement,
+      (await entitlements.current(user.user.id, rechecking())).entitlement,
     notify: async (signedPayload: string | Promise<string>) =>
       server.call('POST', '/entitlements/notifications/apple', {
         body: { signedPayload: await signedPayload },
