@@ -30,6 +30,7 @@ export function markRetractions(tokens: Tokens, figures: Figure[]): Figure[] {
     );
     if (slip) slips.set(figure, slip);
   });
+  if (slips.size === 0) return figures;
   const retracted = new Set(slips.values());
   return figures.map(figure => {
     if (retracted.has(figure)) return { ...figure, retracted: true };

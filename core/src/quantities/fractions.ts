@@ -38,6 +38,7 @@ function readWritten(tokens: Tokens, at: number): Cardinal | null {
 
 function readSpoken(tokens: Tokens, at: number): Cardinal | null {
   const word = textAt(tokens, at);
+  if (!DENOMINATORS.has(word) && !tokens[at + 1]?.numeric) return null;
   const top = readNumerator(tokens, at) ?? { value: 1, to: at };
   const name = textAt(tokens, top.to);
   if (

@@ -18,6 +18,7 @@ const FILMS = wordList('plastic pol vapor liner film tpo epdm wear membran');
 
 export function sameUnit(one: Mention, other: Mention): boolean {
   if (one.part.unit === other.part.unit) return true;
+  if (!one.part.unit || !other.part.unit) return false;
   return (
     SAID_FOR.has(`${one.part.unit}=${other.part.unit}`) &&
     !isFilmGauge(one, other)

@@ -125,6 +125,7 @@ export const addsNothing = (mention: DraftMention): boolean =>
 
 /** Of the numbers that only the note has, those that a reader would miss. */
 export function dropped(onlySaid: Mention[], draft: Passage[]): Mention[] {
+  if (onlySaid.length === 0) return [];
   const singles = singleThings(onlySaid.some(isJustOne) ? draft : []);
   return onlySaid.filter(mention => {
     const { figure, part, thing } = mention;
