@@ -1,10 +1,10 @@
-import helmet from '@fastify/helmet';
 import { DRAFT_DEADLINE_MS, LIMITS, SERVER_TIME_HEADER } from '@sayslip/core';
 import fastify, { type FastifyReply } from 'fastify';
 import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { accountRoutes } from './accounts/routes';
 import { requireSignIn, signInRoutes, signOutRoute } from './auth/routes';
 import type { Deps } from './deps';
@@ -82,8 +82,12 @@ export async function buildApp(
   app.addHook('preClose', async () => {
     closing = true;
   });
+  // Helmet's Fastify plugin would build this again for each request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
 
-  await app.register(helmet);
   await describeRoutes(app);
 
   const entitlements = createEntitlements({ ...deps, log: app.log });

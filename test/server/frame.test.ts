@@ -124,6 +124,13 @@ test.each(['POST /auth/sign-out', 'DELETE /account'])(
   },
 );
 
+test('replies carry security headers', async () => {
+  for (const path of ['/health', '/account', '/nowhere']) {
+    const { headers } = await server.call('GET', path);
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  }
+});
+
 test('OpenAPI lists 401 where a session is needed, and 400 where input is taken', async () => {
   const { paths } = (await server.call('GET', '/openapi.json')).body;
   const operations = Object.values(paths).flatMap(Object.values);

@@ -10,8 +10,9 @@ import type { Deps } from '../deps';
 import { errorSchema, unauthorized } from '../http/errors';
 import { describeError } from '../http/openApi';
 import type { App } from '../http/types';
+import { createBearerCheck } from './bearers';
 import { redeemCode, sendCode } from './codes';
-import { bearerOf, endSession, refreshSession, startSession } from './sessions';
+import { endSession, refreshSession, startSession } from './sessions';
 
 /** A domain's `xn--` spelling names the same mailbox, so it opens the same account. */
 const addressSchema = emailSchema
@@ -76,6 +77,7 @@ export function signInRoutes(app: App, deps: Deps): void {
 
 /** Every route of this scope then needs a session token, and has `request.userId`. */
 export function requireSignIn(scope: App, deps: Deps): void {
+  const bearerOf = createBearerCheck(deps);
   scope.decorateRequest('userId', '');
   scope.decorateRequest('sessionId', '');
   scope.addHook('onRoute', route => {
@@ -85,7 +87,7 @@ export function requireSignIn(scope: App, deps: Deps): void {
   scope.addHook('onRequest', async request => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (!token) throw unauthorized();
-    const bearer = await bearerOf(deps, token);
+    const bearer = await bearerOf(token);
     request.userId = bearer.userId;
     request.sessionId = bearer.sessionId;
   });

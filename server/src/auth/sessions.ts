@@ -8,7 +8,6 @@ import { unauthorized } from '../http/errors';
 import { after, before, DAY, MINUTE } from '../time';
 import { authSubjectOf } from './codes';
 
-const TOKEN_LIFE = 15 * MINUTE;
 const IDLE_LIFE = 90 * DAY;
 const WHOLE_LIFE = 365 * DAY;
 /** Refreshes that were sent together may arrive this far apart. */
@@ -16,7 +15,7 @@ const REPEAT_WINDOW = MINUTE;
 
 type TokenPair = Omit<Session, 'user'>;
 
-function tokenHash(token: string): string {
+export function tokenHash(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
@@ -132,36 +131,6 @@ export async function refreshSession(
   });
   if (!refreshed) throw unauthorized();
   return refreshed;
-}
-
-interface Bearer {
-  userId: string;
-  sessionId: string;
-}
-
-/** Runs before every signed-in request, so it is one prepared statement after a token's first use. */
-export async function bearerOf(
-  { db, pool, now }: Deps,
-  token: string,
-): Promise<Bearer> {
-  const presented = tokenHash(token);
-  const { rows } = await pool.query<Bearer & { used: boolean }>({
-    name: 'bearer',
-    text: `select user_id as "userId", session_id as "sessionId", used
-           from session_tokens join sessions on sessions.id = session_id
-           where token_hash = $1 and issued_at > $2`,
-    values: [presented, before(now(), TOKEN_LIFE)],
-  });
-  const [bearer] = rows;
-  if (!bearer) throw unauthorized();
-  if (!bearer.used) {
-    await db
-      .updateTable('session_tokens')
-      .set({ used: true })
-      .where('token_hash', '=', presented)
-      .execute();
-  }
-  return bearer;
 }
 
 export async function endSession(db: Database, id: string): Promise<void> {

@@ -23,15 +23,17 @@ export async function nextReadNumber(db: Database): Promise<string> {
   return number;
 }
 
-export function rowsOfUser(
+/** One list for each id, in their order. */
+export async function rowsOfUsers(
   db: Database,
-  userId: string,
-): Promise<SubscriptionRow[]> {
-  return db
+  userIds: readonly string[],
+): Promise<SubscriptionRow[][]> {
+  const rows = await db
     .selectFrom('subscriptions')
     .selectAll()
-    .where('user_id', '=', userId)
+    .where('user_id', 'in', userIds)
     .execute();
+  return userIds.map(id => rows.filter(row => row.user_id === id));
 }
 
 /** The rows that exist for its id and its previous id. */

@@ -1,5 +1,6 @@
 import type { Entitlement, StoreName } from '@sayslip/core';
 import { spend, type Budget } from '../auth/budgets';
+import { batched } from '../db/batched';
 import { ApiError } from '../http/errors';
 import { MINUTE } from '../time';
 import type { Context } from './context';
@@ -10,7 +11,7 @@ import {
   waitBriefly,
   waitUntil,
 } from './readings';
-import { rowsOfUser } from './records';
+import { rowsOfUsers } from './records';
 import { entitlementOf, subscriptionKeysOf } from './rules';
 import type { SubscriptionRow } from './tables';
 import { rereadDueRows } from './upkeep';
@@ -51,6 +52,7 @@ export interface Entitlements {
 
 export function createEntitlements(context: Context): Entitlements {
   const { db, now } = context;
+  const rowsOfUser = batched(userIds => rowsOfUsers(db, userIds));
   const underWay = new Map<string, Record<'whole' | 'brief', Promise<void>>>();
 
   /** Callers share one read and, unless they bring a deadline, its one short wait. */
@@ -76,7 +78,7 @@ export function createEntitlements(context: Context): Entitlements {
     userId,
     { recheckUntil } = {},
   ) => {
-    let rows = await rowsOfUser(db, userId);
+    let rows = await rowsOfUser(userId);
     const recheck =
       recheckUntil && rows.length > 0 && (await mayRecheck(userId));
     const due = rows.filter(
@@ -84,7 +86,7 @@ export function createEntitlements(context: Context): Entitlements {
     );
     if (due.length > 0) {
       await Promise.all(due.map(row => refresh(row, recheckUntil)));
-      rows = await rowsOfUser(db, userId);
+      rows = await rowsOfUser(userId);
     }
     return {
       entitlement: entitlementOf(rows, now()),

@@ -26,6 +26,34 @@ test('a free account or a fresh record costs one statement and no store call', a
   expect(purchase.reads()).toBe(1);
 });
 
+test('requests that arrive together share a look-up, and each gets its own account and plan', async () => {
+  const [free, signedOut] = [await world.signIn(), await world.signIn()];
+  const small = (await world.subscriber('apple', 't25')).user;
+  const large = (await world.subscriber('google', 't300')).user;
+  await signedOut.call('POST', '/auth/sign-out');
+
+  const query = jest.spyOn(world.deps.pool, 'query');
+  const replies = await Promise.all(
+    [large, signedOut, free, small, large].map(({ token }) =>
+      world.app.inject({
+        url: '/account',
+        headers: { authorization: `Bearer ${token}` },
+      }),
+    ),
+  );
+  const lookUps = query.mock.calls.filter(([{ name }]) => name === 'bearers');
+  query.mockRestore();
+
+  expect(lookUps).toHaveLength(1);
+  expect(replies.map(reply => reply.json())).toMatchObject([
+    { user: large.user, entitlement: { tier: 't300' } },
+    { code: 'unauthorized' },
+    { user: free.user, entitlement: FREE },
+    { user: small.user, entitlement: { tier: 't25' } },
+    { user: large.user, entitlement: { tier: 't300' } },
+  ]);
+});
+
 test('callers at the moment of expiry all wait for the answer', async () => {
   const { user, purchase } = await world.subscriber('google', 't300');
   world.clock.advance(PERIOD);
