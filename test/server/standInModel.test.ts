@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { checkDraft, draftSchema, LIMITS } from '@sayslip/core';
 import fc from 'fast-check';
 import { createStandInModel } from '../../dev/server/model';
@@ -41,12 +43,80 @@ test.each([
     'Run thirty feet of conduit.',
   ],
   [
+    'a retracted value ahead of a size',
+    'run forty five feet of six three no wait fifty five feet',
+    'Run fifty five feet of six three.',
+  ],
+  ['a gate code', 'replace the valve gate code is 4471', 'Replace the valve.'],
+  [
+    'a lockbox code',
+    'lockbox four four seven one replace the trap',
+    'Replace the trap.',
+  ],
+  [
+    'talk of getting paid',
+    "add two outlets he's slow to pay so get it signed first",
+    'Add two outlets.',
+  ],
+  [
+    'a reminder',
+    'note to self, call the supplier. patch 3 holes',
+    'Patch 3 holes.',
+  ],
+  [
+    'the reminding, but not the work',
+    "replace the valve and don't forget to cap the old line",
+    'Replace the valve and cap the old line.',
+  ],
+  [
     'who was told, but not the limit',
     'paint the trim. told her up to 4 hours',
     'Paint the trim. Up to 4 hours of labor.',
   ],
 ])('it leaves out %s, and invents no reason', async (_name, note, scope) => {
   expect(await draftOf(note)).toMatchObject({ scope, reason: '' });
+});
+
+test.each([
+  ['she wants four more can lights in the kitchen', 'Add can lights'],
+  ['t and m today me and two guys nine hours each', 'Time and materials'],
+  ['inspector flagged the grounding. need two rods', 'Correct grounding'],
+  ['couple rafter tails rotted. sister those', 'Sister rafter tails'],
+  ['kitchen only, not the bar', 'Extra work'],
+])('"%s" is titled "%s"', async (note, title) => {
+  expect(await draftOf(note)).toMatchObject({ title });
+});
+
+test.each([
+  [
+    'the subfloor is rotted replace two sheets of plywood',
+    'Replace two sheets of plywood.',
+    'The subfloor is rotted.',
+  ],
+  [
+    'joists are rotted. sister those',
+    'The joists are rotted. Sister those.',
+    'The joists are rotted.',
+  ],
+  ['replace the cracked tile', 'Replace the cracked tile.', ''],
+])('"%s" is parted into scope and reason', async (note, scope, reason) => {
+  expect(await draftOf(note)).toMatchObject({ scope, reason });
+});
+
+test('a thing that showed up stays the subject', async () => {
+  const { scope } = await draftOf('the hot tub showed up so add a disconnect');
+  expect(scope).toContain('hot tub');
+});
+
+test('every site note gives a titled draft that passes the check', async () => {
+  const rows = readFileSync(join(__dirname, '../data/site-notes.jsonl'), 'utf8')
+    .trim()
+    .split('\n');
+  for (const note of new Set(rows.map(row => JSON.parse(row).note))) {
+    const draft = await draftOf(note);
+    expect([draft.title, draft.scope]).not.toContain('');
+    expect([note, checkDraft(note, draft).findings]).toEqual([note, []]);
+  }
 });
 
 test('asked to drop a number, it drops one', async () => {

@@ -1,3 +1,4 @@
+import { REMINDER } from './asides';
 import { DURATION, PRICE, QUANTITY } from './masking';
 import {
   anyOf,
@@ -34,7 +35,10 @@ const THEN = anyOf('and then, and, but, then, plus, also');
 const STATEMENT = String.raw`(?:${SUBJECT} \S|(?:it|that) ${anyOf(`is, was, isn't, wasn't, has, will, won't, should, needs, adds, runs, takes`)}|${TELLING} (?:her|him|them|I|it|${PRICE}))`;
 const ENDS_THOUGHT = String.raw`(?: (?:extra|more|tops|max|total|labou?r|of labou?r|of work))?(?:$| ${STATEMENT}| because| ${PRICE}| at ${PRICE})`;
 
+const TO_SELF = pattern`^(?:(?:${THEN}|so|oh) )*${REMINDER}`;
+
 const NEW_THOUGHTS = [
+  TO_SELF,
   pattern`^(?:${THEN} )?${STATEMENT}`,
   pattern`^and (?:the )?(?!${VERB})(?:(?!${JOINER})\w+ ){1,3}(?:is|are|was|showed|weighs) `,
   pattern`^so (?!far|much|many|that |it (?:doesn't|won't|can)|we can)`,
@@ -54,6 +58,7 @@ const BECAUSE = pattern`^(?:because|since|due to|on account of) (?!${QUANTITY}|l
 
 function startsClause(before: string, rest: string): boolean {
   if (BECAUSE.test(rest)) return true;
+  if (TO_SELF.test(rest)) return true;
   if (UNFINISHED.test(before) || IN_A_TELLING.test(before)) return false;
   if (/^we can (get|reach|see)/.test(rest)) return false;
   if (/ and \w+$/.test(before) && pattern`^${VERB}`.test(rest)) return false;
@@ -118,7 +123,7 @@ export function clausesOf(text: string): Clause[] {
             return { text: part, after: 'comma' };
           }
           return {
-            text: part.replace(/^(?:(?:and|but|plus|also|so) )+/i, ''),
+            text: part.replace(/^(?:(?:and|but|plus|also|so|oh)(?: |$))+/i, ''),
             after: 'pause',
           };
         }),

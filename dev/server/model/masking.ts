@@ -59,7 +59,7 @@ export function maskQuantities(note: string): {
   }
   masked += plain.slice(read);
 
-  const correction = pattern`__r(\d+)([^_]*?)[\s,.-]*\b${TAKING_BACK}[^]*?(__[qd](\d+))(?=(.{0,40}))`;
+  const correction = pattern`__r(\d+)((?:[^_]|__q\d+\b)*?)[\s,.-]*\b${TAKING_BACK}[^]*?(__[qd](\d+))(?=(.{0,40}))`;
   masked = masked.replace(
     everywhere(correction),
     (_all, wrong, thing: string, mask, right, following: string) => {
@@ -69,7 +69,12 @@ export function maskQuantities(note: string): {
       const unit =
         lostUnit &&
         words[wrong]?.match(/(?:(?:square|sq|linear|cubic) )?[^\d\s-]+$/)?.[0];
-      const repeated = following.includes(thing.trim().split(' ')[0] ?? '');
+      const repeated =
+        following
+          .trim()
+          .split(/[ ,.]/)
+          .slice(0, 3)
+          .includes(thing.trim().split(' ')[0] ?? '') || !thing.trim();
       if (unit) words[right] += ` ${unit}`;
       return repeated ? mask : `${mask} ${thing.trim()}`;
     },

@@ -39,6 +39,11 @@ const TIDYING: Rule[] = [
   [pattern`(?<!\b${PREPOSITION} )\bits\b`, "it's"],
   [pattern`\b(${ARTICLE}|root|to|will|could|can) because\b`, '$1 cause'],
   [pattern` [+&] `, ' and '],
+  [
+    pattern`\bt(?: and |&| n )m\b( today)?[,:]?(?= me\b| ${QUANTITY})`,
+    'time and materials$1:',
+  ],
+  [pattern`\bt(?: and |&| n )m\b`, 'time and materials'],
   [pattern` like (?:s?he|they) (?:told me|said)(?: when I [a-z]+ it)?`, ''],
 ];
 

@@ -5,15 +5,22 @@ import {
   type Draft,
   type DraftRequest,
 } from '@sayslip/core';
+import { withoutAsides } from './asides';
 import { clausesOf, type Clause } from './clauses';
 import { findingsOf, maskQuantities } from './masking';
+import { causesAmong } from './reason';
 import { asWriting } from './speech';
-import { titleOf } from './title';
-import { capitalized, forCustomer, isChatter } from './wording';
+import { correctionIn, remedyIn, workNamedIn } from './title';
+import { capitalized, forCustomer, isChatter, isReminder } from './wording';
 
 const APPROVAL_WORDING: Record<DraftRequest['type'], string> = {
   changeOrder: 'I approve the extra work described above.',
   tm: 'I confirm the work, time and materials described above.',
+};
+
+const PLAIN_TITLE: Record<DraftRequest['type'], string> = {
+  changeOrder: 'Extra work',
+  tm: 'Time and materials',
 };
 
 function without(text: string, span?: { start: number; end: number }): string {
@@ -44,16 +51,25 @@ function withoutForbiddenWords(note: string, draft: Draft): Draft {
 }
 
 export function tidy({ type, roughNote }: DraftRequest): Draft {
-  const { masked, unmask } = maskQuantities(roughNote);
+  const { masked, unmask } = maskQuantities(withoutAsides(roughNote));
   const clauses = clausesOf(asWriting(masked)).flatMap(({ text, after }) => {
     const reworded = forCustomer(text);
     const idle =
       isChatter(text) && findingsOf(unmask(reworded), '').length === 0;
-    return idle || !/[\p{L}\d]/u.test(reworded)
+    return idle || isReminder(text) || !/[\p{L}\d]/u.test(reworded)
       ? []
       : { text: reworded, after };
   });
-  const work = clauses.filter(({ after }) => after !== 'because');
+  const stated = clauses.filter(({ after }) => after !== 'because');
+  const causes = causesAmong(stated);
+  const work = stated.filter(clause => !causes.includes(clause));
+  const namedWork = workNamedIn(work);
+  const saysTm = work.some(({ text }) => /^time and materials/.test(text));
+  const title =
+    correctionIn(causes) ??
+    namedWork ??
+    remedyIn(causes, work) ??
+    PLAIN_TITLE[saysTm ? 'tm' : type];
 
   function prose(parts: Clause[]): string {
     const joined = parts.map(({ text, after }, index) =>
@@ -65,12 +81,14 @@ export function tidy({ type, roughNote }: DraftRequest): Draft {
   }
 
   const draft = withoutForbiddenWords(roughNote, {
-    title: capitalized(titleOf(work.map(({ text }) => text))).slice(
-      0,
-      LIMITS.shortText,
+    title: capitalized(title).slice(0, LIMITS.shortText),
+    // "Sister those" means nothing without the clause that names them.
+    scope: prose(
+      stated.filter(
+        clause => work.includes(clause) || (!namedWork && clause === causes[0]),
+      ),
     ),
-    scope: prose(work),
-    reason: prose(clauses.filter(({ after }) => after === 'because')),
+    reason: prose(clauses.filter(clause => !work.includes(clause))),
     approvalWording: APPROVAL_WORDING[type],
   });
   return { ...draft, scope: draft.scope || 'Extra work as discussed on site.' };

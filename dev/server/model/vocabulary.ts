@@ -73,7 +73,7 @@ export const HEDGE = anyOf(
   'about, around, roughly, approximately, maybe, probably, another, an extra, up to, at least, at most, no more than',
 );
 export const TELLING = anyOf(
-  'told, said, quoted, ballparked, showed, spoke, talked, mentioned',
+  'told, said, quoted, ballparked, showed(?! up), spoke, talked, mentioned',
 );
 
 export const SHORTHAND =

@@ -1,3 +1,4 @@
+import { REMINDER } from './asides';
 import { DURATION, PRICE, QUANTITY } from './masking';
 import { applyRules, type Rule } from './speech';
 import {
@@ -17,11 +18,15 @@ import {
 
 const CHATTER = pattern`\b(?:${TELLING}|${anyOf(`not thrilled, not happy, unhappy, upset, annoyed, grumpy, picky, cheapskate, a pain, nightmare,
   gets it, can't stand, I knew, were like, was like, yeah, go ahead, write it up, sorry, lunch, coffee, to the office, got pictures,
-  remind me, note to self, don't tell, don't forget, paced it, I'm (?:out|up|at|over|here), went to, been asking, moved in, thanks`)})`;
+  paced it, I'm (?:out|up|at|over|here), went to, been asking, moved in, thanks`)})`;
 
 /** Talk about people and errands, which is no business of the customer's. */
 export function isChatter(clause: string): boolean {
   return CHATTER.test(clause) && !pattern`^${VERB}`.test(forCustomer(clause));
+}
+
+export function isReminder(clause: string): boolean {
+  return pattern`\b${REMINDER}`.test(clause);
 }
 
 const PRICE_TALK = `(?:${SUBJECT}|${TELLING}|${HEDGE}|${anyOf(`her, him, them, it, that, that'll, it'll, is, be, will, would, do, for, at, to, and, call, say,
@@ -56,7 +61,7 @@ const REPHRASING: Rule[] = [
   [pattern`^${WANTS} (?:us |me )?to (?=${VERB})`, ''],
   [pattern`^${WANTS} (?!to )(?=.* (?:instead of|not) )`, 'use '],
   [
-    pattern`^${WANTS} (?=(?:${QUANTITY}|an?|another) (?!.*(?:ed|done)\b))`,
+    pattern`^${WANTS} (?=(?:${QUANTITY}|an?|another) (?!.*(?:ed|done)(?:$| ${PREPOSITION})))`,
     'add ',
   ],
   [
