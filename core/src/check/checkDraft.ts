@@ -1,8 +1,10 @@
 import type { Draft, DraftField } from '../drafts';
 import { checkLimits } from './boundaries/checkLimits';
 import { checkLegal } from './legal';
+import { namedPrices } from './lines/namedPrices';
+import { checkNoCharge } from './noCharge';
 import { checkNumbers } from './numbers';
-import { readPassage } from './passage';
+import { readPassage, spokenFigures } from './passage';
 import type { DraftCheck, Finding } from './types';
 
 const FIELDS: DraftField[] = ['title', 'scope', 'reason', 'approvalWording'];
@@ -20,11 +22,14 @@ export function checkDraft(note: string, draft: Draft): DraftCheck {
       ...numbers.findings,
       ...limits.findings,
       ...checkLegal(said, wrote),
+      ...checkNoCharge(said, wrote),
     ]),
     kept: [...numbers.kept, ...limits.kept].sort(
       (a, b) => a.note.start - b.note.start,
     ),
-    prices: numbers.prices,
+    prices: namedPrices(said.tokens, spokenFigures(said)).map(
+      price => price.span,
+    ),
   };
 }
 

@@ -19,7 +19,7 @@ export const BEFORE_A_PRICE = phraseTable({
     extra|another|additional|labor|labour|part+|materials|rental+|hire|permit|callout|adder,
     call it, looking at, labor|labour|total|it goes up|down by, labor|labour|total increases|decreases|rises by,
  come+|came to, work+ out, run+ about|around,
-    itll|thatll|will|gonna|would|should be, thats|add+|knock~|deduct|@`,
+    itll|thatll|will|gonna|would|should be, going to be, thats|add+|knock~|deduct|@`,
 });
 
 export const AFTER_A_PRICE = phraseTable({

@@ -1,3 +1,4 @@
+import { answersAMeasure } from './contrasts';
 import { MONEY } from './currency';
 import type { Figure } from './figure';
 import { readHalves, readNumber } from './numbers';
@@ -15,6 +16,7 @@ import {
   endsClause,
   endsSentence,
   isContentWord,
+  isPlace,
   isPlural,
 } from './wordClasses';
 import { isOneOf, wordSet } from './wordSet';
@@ -65,6 +67,8 @@ export function evidentPrice(
   figure: Figure,
 ): PriceSense | null {
   const price = priceSense(tokens, figure);
+  if (price?.certainty === 'possible' && readsAsACount(tokens, figure))
+    return null;
   if (price?.certainty !== 'unexplained') return price;
   const lead =
     figure.from - (HEDGES.has(textAt(tokens, figure.from - 1)) ? 2 : 1);
@@ -73,6 +77,17 @@ export function evidentPrice(
     textAt(tokens, lead) === 'for'
     ? price
     : null;
+}
+
+/** "Add 300 lattice", "three per box". */
+function readsAsACount(tokens: Tokens, figure: Figure): boolean {
+  return textAt(tokens, figure.to) === 'per'
+    ? valueOf(figure) < SMALLEST.price
+    : isContentWord(tokens, figure.to) &&
+        cueBefore(tokens, figure) === 'possible' &&
+        !hasAt(tokens, figure.from - 1, 'said bid total') &&
+        !AFTER_A_PRICE.at(tokens, figure.to) &&
+        !readHalves(tokens, figure.from);
 }
 
 function certaintyOf(
@@ -132,6 +147,12 @@ function sumCertainty(
   const after = AFTER_A_PRICE.at(tokens, figure.to)?.tag;
   if (after === 'plain' && value >= SMALLEST.spokenPrice) return 'plain';
   if (countsThings(tokens, figure)) return null;
+  if (
+    !isOneOf(before, 'plain likely') &&
+    after !== 'likely' &&
+    answersAMeasure(tokens, figure)
+  )
+    return null;
 
   const [lead, last] = [
     textAt(tokens, figure.from - 1),
@@ -157,7 +178,12 @@ function sumCertainty(
   if (before && (bare || large)) return 'possible';
   if (!large || pounds) return null;
   // "Ten lights at 85".
-  if (lead === 'at' && bare && isPlural(textAt(tokens, figure.from - 2)))
+  if (
+    lead === 'at' &&
+    bare &&
+    isPlural(textAt(tokens, figure.from - 2)) &&
+    !tokens[figure.from - 2]?.contracted
+  )
     return 'possible';
   if (NEVER_BEFORE_A_PRICE.has(lead)) return null;
   return after
@@ -208,6 +234,7 @@ function standsAlone(tokens: Tokens, { from, to, parts }: Figure): boolean {
   return !(
     (isContentWord(tokens, to) && !saidLikeMoney) ||
     IS_A_SUBJECT.has(textAt(tokens, to)) ||
+    (textAt(tokens, to) === 'in' && isPlace(textAt(tokens, to + 1))) ||
     readNumber(tokens, to)
   );
 }

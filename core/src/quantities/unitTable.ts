@@ -75,6 +75,7 @@ export const UNIT_SPELLINGS = {
     gpd: 'gpd, gallon+|gal per|/|a day',
     'L/min': 'lpm, litres|liters per|a minute, l / min',
     'L/s': 'lps, litres|liters per|a second, l / s',
+    ppm: 'ppm, part+ per million',
     rpm: 'rpm',
     Hz: 'hz|hertz',
     dB: 'db|decibels',

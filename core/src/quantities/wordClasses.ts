@@ -27,6 +27,7 @@ export const WORK_VERBS = wordSet(`
 
 const SINGULAR_ENDINGS =
   /(?:ss|us|is)$|^(?:gas|its|has|was|abs|yes|\w+stairs)$/;
+const AFTER_A_CAN = wordSet('light+ lighting trims housing+ fixture+');
 const IRREGULAR_PLURALS = wordSet('feet men people');
 
 export const isGrammarWord = (word: string): boolean => GRAMMAR_WORDS.has(word);
@@ -35,6 +36,7 @@ export const isPlace = (word: string): boolean => PLACES.has(word);
 
 export function isContentWord(tokens: Tokens, at: number): boolean {
   const token = tokens[at];
+  if (token?.text === 'can') return AFTER_A_CAN.has(tokens[at + 1]?.text ?? '');
   return token?.kind === 'word' && !GRAMMAR_WORDS.has(token.text);
 }
 

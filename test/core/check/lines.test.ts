@@ -75,6 +75,11 @@ describe('suggestLines', () => {
     ['7,5 m2 of porcelain', '7.5', 'm²', 'porcelain'],
     ['a dozen sleeve anchors', '12', 'ea', 'sleeve anchors'],
     ['6 more cat6 drops', '6', 'ea', 'cat6 drops'],
+    ['25m of 2.5mm T&E', '25', 'm', '2.5mm T&E'],
+    ['25m of 2.5mm T & E', '25', 'm', '2.5mm T & E'],
+    ['25m of 2.5mm T and E', '25', 'm', '2.5mm T and E'],
+    ['four more can lights', '4', 'ea', 'can lights'],
+    ['LED tape 16 ft 3000K', '16', 'ft', 'LED tape 3000K'],
     ['one dimmer', '1', 'ea', 'dimmer'],
   ])('material in %j', (note, quantity, unit, description) => {
     expect(offered(note)).toEqual([
@@ -112,6 +117,9 @@ describe('suggestLines', () => {
     'he needs two hundred so a full upgrade',
     'unit is from 2009 R22',
     'it has to stay open six hours each time',
+    'it has to stay open like six hours each time',
+    'not to exceed 600',
+    '$600 tops',
     'been out 3 times',
   ])('nothing in %j', note => {
     expect(offered(note)).toEqual([]);
@@ -195,6 +203,14 @@ describe('checkMoney', () => {
     expect(
       checkMoney({ ...ticket, scope: 'Allow 20 minutes.', laborLines }),
     ).toEqual([]);
+  });
+
+  test('a cap is warned of only when the total is over it', () => {
+    const hints = roughNote => checkMoney({ ...ticket, roughNote });
+    expect(hints('not to exceed 600')).toEqual([]);
+    expect(hints('not to exceed 290')).toEqual([
+      { kind: 'price', said: '290' },
+    ]);
   });
 
   test('no charge matches no price, and bills no hours', () => {

@@ -18,9 +18,11 @@ export function checkMoney(ticket: Worded): MoneyHint[] {
 function priceHints(ticket: Worded): MoneyHint[] {
   const note = readPassage(ticket.roughNote);
   const amounts = amountsOn(ticket);
+  const total = Number(ticketTotals(ticket).total);
   return namedPrices(note.tokens, spokenFigures(note))
-    .filter(({ figure }) => {
+    .filter(({ figure, basis }) => {
       const values = figure.parts.map(part => Number(decimal(part.value)));
+      if (basis === 'cap') return total > Math.max(...values);
       const fits = (amount: number): boolean =>
         amount >= Math.min(...values) && amount <= Math.max(...values);
       // "Four fifty" is 450 or 4.50.

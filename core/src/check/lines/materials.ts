@@ -10,7 +10,12 @@ import {
   type Tokens,
 } from '../../quantities/tokens';
 import { dimensionOf } from '../../quantities/units';
-import { isPlace, isPlural } from '../../quantities/wordClasses';
+import {
+  isContentWord,
+  isPlace,
+  isPlural,
+  WORK_VERBS,
+} from '../../quantities/wordClasses';
 import { isOneOf, wordSet } from '../../quantities/wordSet';
 import type { LineSuggestion } from '../types';
 import { decimal } from './decimal';
@@ -30,6 +35,7 @@ const SOLD_WHOLE = wordSet(
   'heater tank cylinder dumpster skip gate ladder door vanity ceiling+ tub',
 );
 const NOT_NAMES = wordSet('more extra additional new same');
+const LEADING_NAME = 2;
 const NAME_ENDS =
   /(?:[^e]ed|ly)$|^(?:figure|call|add|run|take|takes|took|make|put|let|scratch|hang|left|right)$/;
 
@@ -53,20 +59,39 @@ export function materialsIn(
     const name = nameAfter(tokens, figure, starts);
     const named = name.to > name.from;
     if (!namesGoods(tokens, part, name)) continue;
+    const lead = { from: figure.from, to: figure.from };
+    // In "LED tape 16 ft 3000K" the name comes first.
+    if (isOnlyARating(name, starts))
+      while (
+        lead.from > Math.max(done, lead.to - LEADING_NAME) &&
+        isNameWord(tokens, lead.from - 1)
+      )
+        lead.from--;
     done = named ? name.to : figure.to;
-    const { start, end } = spanOf(tokens, name);
     lines.push({
       kind: 'material',
-      span: spanOf(tokens, { from: figure.from, to: done }),
-      description: named
-        ? note.slice(start, end).replace(/\s+/g, ' ').slice(0, LIMITS.shortText)
-        : '',
+      span: spanOf(tokens, { from: lead.from, to: done }),
+      description: [lead, name]
+        .filter(run => run.to > run.from)
+        .map(run => spanOf(tokens, run))
+        .map(({ start, end }) => note.slice(start, end))
+        .join(' ')
+        .replace(/\s+/g, ' ')
+        .slice(0, LIMITS.shortText),
       quantity: decimal(part.value),
       unit: part.unit ?? 'ea',
     });
   }
   return lines;
 }
+
+function isOnlyARating(name: Run, starts: Map<number, Figure>): boolean {
+  const part = starts.get(name.from)?.parts.at(-1);
+  return part?.to === name.to && dimensionOf(part.unit) === 'rating';
+}
+
+const isNameWord = (tokens: Tokens, at: number): boolean =>
+  isContentWord(tokens, at) && !WORK_VERBS.has(textAt(tokens, at));
 
 function isQuantityOfGoods(tokens: Tokens, figure: Figure): boolean {
   const { value = 0, unit = null } = figure.parts.at(-1) ?? {};
@@ -131,8 +156,13 @@ function nameAfter(
     (endsInPlural || to === words.from || !NAME_ENDS.test(textAt(tokens, to)))
   )
     to++;
-  // "T&G".
-  if (textAt(tokens, to) === '&' && tokens[to + 1]?.gap === 'none') to += 2;
+  // "T&G", "T & E", "T and E".
+  if (
+    hasAt(tokens, to, '& and +') &&
+    ((tokens[to + 1]?.gap === 'none' && textAt(tokens, to) === '&') ||
+      [to - 1, to + 1].every(at => /^[b-hj-z]$/.test(textAt(tokens, at))))
+  )
+    to += 2;
   const label = starts.get(to);
   return {
     from,

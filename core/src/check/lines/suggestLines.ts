@@ -16,7 +16,7 @@ export function suggestLines(note: string): LineSuggestion[] {
     ...laborIn(tokens, figures).flatMap(labor => laborLines(tokens, labor)),
     ...materialsIn(note, tokens, figures),
     ...namedPrices(tokens, figures)
-      .filter(price => price.flat)
+      .filter(price => price.basis === 'flat')
       .map(({ span }): LineSuggestion => ({ kind: 'flatPrice', span })),
   ].sort((a, b) => a.span.start - b.span.start);
 }

@@ -10,7 +10,7 @@ import {
   type DraftPassage,
   type Passage,
 } from '../passage';
-import type { DraftCheck, Finding, FindingKind, Kept } from '../types';
+import type { Finding, FindingKind, Kept, Verdicts } from '../types';
 import { compare } from './compare';
 import { dropped, invented } from './leftovers';
 import {
@@ -29,7 +29,7 @@ interface Fault extends Partial<Pair> {
 
 const RECENT_SPANS = 8;
 
-export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
+export function checkNumbers(note: Passage, draft: DraftPassage[]): Verdicts {
   const { said, wrote } = readTogether(note, draft);
   const isPrice = priceTest(said);
   const mayBeAQuantity = ({ price }: Mention): boolean =>
@@ -53,19 +53,9 @@ export function checkNumbers(note: Passage, draft: DraftPassage[]): DraftCheck {
   const faulted = new Set(faults.map(fault => fault.said?.figure));
   const keptWhole = result.kept.filter(pair => !faulted.has(pair.said.figure));
   const caps = checkCaps(note, keptWhole);
-  const carried = new Set(result.kept.map(pair => pair.said.figure));
-  const prices = said.filter(
-    ({ price, figure, part }) =>
-      price &&
-      part === figure.parts[0] &&
-      !figure.retracted &&
-      !carried.has(figure) &&
-      !faulted.has(figure),
-  );
   return {
     findings: faults.map(toFinding).concat(caps.findings),
     kept: keptQuantities(keptWhole).concat(caps.kept),
-    prices: prices.map(mention => spanOf(note.tokens, withItsRate(mention))),
   };
 }
 

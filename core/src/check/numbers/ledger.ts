@@ -1,3 +1,4 @@
+import { evidentPrice } from '../../quantities/prices';
 import { groupBy, nearby } from '../lists';
 import { isFirm, type DraftMention, type Mention } from './mentions';
 import { keyOf, type Pair } from './pairing';
@@ -22,7 +23,12 @@ export function openLedger(said: Mention[], wrote: DraftMention[]): Ledger {
       return pairs;
     },
     said: () => said.filter(isOpen),
-    owed: () => said.filter(mention => isOpen(mention) && !mention.price),
+    owed: () =>
+      said.filter(
+        mention =>
+          isOpen(mention) &&
+          !evidentPrice(mention.passage.tokens, mention.figure),
+      ),
     wrote: () => wrote.filter(isOpen),
   };
 }
