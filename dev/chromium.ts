@@ -11,7 +11,7 @@ const USUAL_PLACES = [
 ];
 
 /** Its message is the one line that says what to do. */
-export class NoChromium extends Error {}
+class NoChromium extends Error {}
 
 export function findChromium(): string {
   const chosen = localEnv().CHROMIUM_PATH;

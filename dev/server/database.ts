@@ -21,7 +21,7 @@ export function withDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Its message is the one line that says what to do. */
-export class NoDatabaseServer extends Error {}
+class NoDatabaseServer extends Error {}
 
 /** Runs `work` on the server's own `postgres` database, from where others are made and dropped. */
 export async function onDatabaseServer<Result>(

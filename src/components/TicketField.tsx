@@ -25,7 +25,7 @@ export const TicketField = memo(function Field({
     <CheckedField
       {...field}
       name={name}
-      value={value}
+      value={value === field.placeholder ? '' : value}
       onChangeText={text => dispatch(typeInto(ticketId, name, text))}
     />
   );

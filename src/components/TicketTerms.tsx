@@ -29,7 +29,11 @@ export function TicketTerms({
         </Text>
       </Labeled>
       <Text>{ticket.scope}</Text>
-      {ticket.reason !== '' && <Text>{ticket.reason}</Text>}
+      {ticket.reason !== '' && (
+        <Labeled label={t('fields.reason')}>
+          <Text>{ticket.reason}</Text>
+        </Labeled>
+      )}
       <Rule />
       <Stack gap="xs">
         {chargedLines(ticket).map(line => (

@@ -43,9 +43,22 @@ export function joinFilled(parts: string[], separator: string): string {
 }
 
 /** "Change order #12 rev 1" */
+/** A copy shares its number and reference with the version that it lost to, so it says what it is. */
+export function numbering(
+  { number, revision, copyOf }: Ticket,
+  t: TFunction,
+): string {
+  return joinFilled(
+    [
+      t('ticket.number', { number, revision }),
+      copyOf ? t('documents.copy') : '',
+    ],
+    ' ',
+  );
+}
+
 export function documentName(ticket: Ticket, t: TFunction): string {
-  const { type, number, revision } = ticket;
-  return `${t(`documents.types.${type}`)} ${t('ticket.number', { number, revision })}`;
+  return `${t(`documents.types.${ticket.type}`)} ${numbering(ticket, t)}`;
 }
 
 export function referenceLine(ticket: Ticket, t: TFunction): string {

@@ -62,12 +62,20 @@ export type FieldReading =
       excess?: number;
     };
 
+function readNumber(text: string, kind: AmountKind): FieldReading {
+  // No tax is stored as 0, so that a blank tax always means one that is still to be entered.
+  const reading = readAmount(kind === 'percent' ? text || '0' : text, kind);
+  return kind === 'money' && reading.value
+    ? { value: reading.value.replace(/\.\d$/, '$&0') }
+    : reading;
+}
+
 export function readField(name: FieldName, typed: string): FieldReading {
   const { amount, limit = LIMITS.shortText } = FIELDS[name];
   const text = cleanText(typed).trim();
   if (text.length > limit)
     return { problem: 'tooLong', limit, excess: text.length - limit };
-  if (amount) return readAmount(text, amount);
+  if (amount) return readNumber(text, amount);
   if (name !== 'currency') return { value: text };
   return isCurrency(text.toUpperCase())
     ? { value: text.toUpperCase() }

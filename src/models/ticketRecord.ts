@@ -13,6 +13,8 @@ export interface ApprovalForm extends Pick<
   channel: NonNullable<Approval['channel']>;
   /** Unset stands for the moment of saving. */
   approvedAt?: string;
+  /** The total, as written, in the summary that was last texted. */
+  textedTotal?: string;
 }
 
 /** Work on a ticket that stays on this phone. */

@@ -26,6 +26,7 @@ type Copied = Pick<Ticket, (typeof COPIED)[number]>;
 /** What the list, search and history need, so that none of them loads a ticket's body. */
 export interface TicketSummary extends Copied {
   approvedAt: string | null;
+  /** Empty while an amount is still to be entered. */
   total: string;
   /** Null for a draft, which follows Settings. */
   currency: string | null;
@@ -44,12 +45,27 @@ const BARRED: Record<string, string> = {
   œ: 'oe',
 };
 
-export function foldForSearch(text: string): string {
+function foldForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’\ufffc]/g, '')
     .replace(/[øłđıßæœ]/g, letter => BARRED[letter] ?? letter);
+}
+
+function lacksAnAmount({
+  status,
+  noCharge,
+  taxPercent,
+  laborLines,
+  materialLines,
+}: Ticket): boolean {
+  if (status !== 'draft' || noCharge) return false;
+  return (
+    !taxPercent ||
+    laborLines.some(line => !line.hours || !line.rate) ||
+    materialLines.some(line => !line.quantity || !line.unitPrice)
+  );
 }
 
 export function summarize(ticket: Ticket): TicketSummary {
@@ -59,7 +75,7 @@ export function summarize(ticket: Ticket): TicketSummary {
       COPIED.map(field => [field, ticket[field]]),
     ) as Copied),
     approvedAt: ticket.approval?.approvedAt ?? null,
-    total: ticketTotals(ticket).total,
+    total: lacksAnAmount(ticket) ? '' : ticketTotals(ticket).total,
     currency: ticket.business?.currency ?? null,
     imageIds: imageIdsOf(ticket),
     searchText: foldForSearch(

@@ -9,7 +9,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { approvalRequest } from '../documents';
+import { useAsk } from '../context/dialog';
+import { approvalRequest, totalRows } from '../documents';
 import { readField } from '../models/fields';
 import type { Navigation } from '../models/routes';
 import { NO_LOCAL_WORK, type ApprovalForm } from '../models/ticketRecord';
@@ -37,6 +38,8 @@ export interface ApprovalViewModel {
   addScreenshot(): void;
   removeScreenshot(id: string): void;
   summaryCopied: boolean;
+  /** Set when the total is no longer the one that the customer was texted. */
+  repriced: string | null;
   textSummary(): void;
   saving: boolean;
   saveFailed: boolean;
@@ -48,6 +51,7 @@ export function useApprovalViewModel(ticket: Ticket): ApprovalViewModel {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
+  const ask = useAsk();
   const business = useAppSelector(state => state.account.profile);
   const { approvalForm, screenshots } = useAppSelector(
     state => state.tickets.records[id]?.local ?? NO_LOCAL_WORK,
@@ -70,6 +74,27 @@ export function useApprovalViewModel(ticket: Ticket): ApprovalViewModel {
   const { method, approvedAt } = form;
   const inFuture =
     approvedAt !== undefined && approvedAt > dispatch(currentTime());
+  const total = totalRows(ticket, business.currency, t).total.amount;
+  const { textedTotal = total } = form;
+  const repriced =
+    method === 'writtenReply' && textedTotal !== total
+      ? t('approval.repriced', { textedTotal, total })
+      : null;
+
+  function change(changes: Partial<ApprovalForm>): void {
+    setForm({ ...form, ...changes });
+    void dispatch(
+      editLocalWork(id, { approvalForm: { ...approvalForm, ...changes } }),
+    );
+  }
+
+  const confirmNewTotal = (body: string): Promise<boolean> =>
+    ask({
+      title: t('approval.repricedTitle', { total }),
+      body,
+      confirmLabel: t('approval.repricedConfirm'),
+      cancelLabel: t('app.cancel'),
+    });
 
   function readForm(): Pick<
     Approval,
@@ -101,12 +126,7 @@ export function useApprovalViewModel(ticket: Ticket): ApprovalViewModel {
       askForName || business.businessName === ''
         ? profileField('businessName')
         : null,
-    change(changes) {
-      setForm({ ...form, ...changes });
-      void dispatch(
-        editLocalWork(id, { approvalForm: { ...approvalForm, ...changes } }),
-      );
-    },
+    change,
     picking: picking.busy,
     pickProblem: picking.result,
     addScreenshot: () => picking.run(() => dispatch(addScreenshots(id))),
@@ -115,23 +135,27 @@ export function useApprovalViewModel(ticket: Ticket): ApprovalViewModel {
       dispatch(removeScreenshot(id, photoId));
     },
     summaryCopied: texting.result === false,
-    textSummary: () =>
-      texting.run(() =>
+    repriced,
+    textSummary() {
+      change({ textedTotal: total });
+      void texting.run(() =>
         textCustomer(
           ticket.customerPhone,
           approvalRequest(ticket, business, t),
         ),
-      ),
+      );
+    },
     saving: saving.busy,
     saveFailed: saving.failed,
-    submit() {
+    async submit() {
       Keyboard.dismiss();
       const named = business.businessName !== '';
       if (named && method === 'signature')
         return navigation.navigate('Sign', { id });
       const given = readForm();
-      if (named && given) void saving.save({ ...given, approvedAt });
-      else setAttempts(attempts + 1);
+      if (!named || !given) return setAttempts(attempts + 1);
+      if (repriced && !(await confirmNewTotal(repriced))) return;
+      await saving.save({ ...given, approvedAt });
     },
   };
 }

@@ -65,7 +65,9 @@ export function useEditorViewModel({
   const unreadNames = Object.keys(local.unread)
     .map(fieldNameOf)
     .filter(name => isInEditor(name, noCharge));
-  const unreadAmount = unreadNames.some(name => FIELDS[name].amount);
+  const unreadAmount =
+    (!noCharge && taxPercent === '') ||
+    unreadNames.some(name => FIELDS[name].amount);
   const currency = useAppSelector(state => state.account.profile.currency);
   const priced = useMemo(
     () => ({ laborLines, materialLines, taxPercent, noCharge }),
@@ -100,7 +102,11 @@ export function useEditorViewModel({
     editNote: () => navigation.navigate('Note', { id }),
     getApproval() {
       Keyboard.dismiss();
-      if (readinessProblems(ticket).length > 0 || unreadNames.length > 0)
+      if (
+        readinessProblems(ticket).length > 0 ||
+        unreadAmount ||
+        unreadNames.length > 0
+      )
         setAttempts(attempts + 1);
       else navigation.navigate('Approval', { id });
     },

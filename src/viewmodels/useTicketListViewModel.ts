@@ -79,6 +79,8 @@ export function useTicketListViewModel(): TicketListViewModel {
     return found;
   }, [summaries, query, filter, limit]);
 
+  const showAll = (): void =>
+    setView({ query: '', filter: 'all', limit: PAGE });
   const stillComing =
     summaries.length === 0 ? firstSync : olderSummaries === 'loading';
   const settledEmptiness = summaries.length === 0 ? 'noTickets' : 'noMatch';
@@ -99,14 +101,17 @@ export function useTicketListViewModel(): TicketListViewModel {
     ).toISOString(),
     setQuery: text => setView({ query: text, filter, limit: PAGE }),
     setFilter: chosen => setView({ query, filter: chosen, limit: PAGE }),
-    showAll: () => setView({ query: '', filter: 'all', limit: PAGE }),
+    showAll,
     showMore() {
       if (shown.length === limit) setView({ query, filter, limit: limit * 2 });
     },
     refreshing: refreshing.busy,
     refresh: () => refreshing.run(() => dispatch(refreshEverything())),
     open: useTicketNavigation().open,
-    create: () => navigation.navigate('Note', { id: dispatch(startTicket()) }),
+    create() {
+      showAll();
+      navigation.navigate('Note', { id: dispatch(startTicket()) });
+    },
     openSettings: () => navigation.navigate('Settings'),
   };
 }

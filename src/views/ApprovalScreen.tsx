@@ -158,6 +158,9 @@ function WrittenReplyForm({
           onPress: model.textSummary,
         }}
       />
+      {model.repriced !== null && (
+        <Notice tone="warning" text={model.repriced} />
+      )}
       {model.summaryCopied && (
         <Notice tone="good" text={t('share.textCopied')} />
       )}
@@ -177,12 +180,12 @@ function WrittenReplyForm({
           when={t('approval.received')}
         />
         <Labeled label={t('approval.screenshots')}>
+          <ImportNotice use="replyScreenshot" problem={model.pickProblem} />
           <PhotoGrid
             photos={model.screenshots}
             onRemove={model.removeScreenshot}
           />
         </Labeled>
-        <ImportNotice use="replyScreenshot" problem={model.pickProblem} />
         {missing && <FieldError message={t('problems.needsScreenshot')} />}
         <Button
           kind="secondary"

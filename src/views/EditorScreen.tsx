@@ -71,7 +71,14 @@ export function EditorScreen({
       <Card>
         {model.needsLine && <FieldError message={t('problems.needsLine')} />}
         {!ticket.noCharge && (
-          <TicketField ticketId={ticket.id} name="taxPercent" />
+          <TicketField
+            ticketId={ticket.id}
+            name="taxPercent"
+            placeholder="0"
+            error={
+              ticket.taxPercent === '' ? t('editor.taxMissing') : undefined
+            }
+          />
         )}
         {totals ? (
           <Totals {...totals} />

@@ -73,6 +73,7 @@ export function NoteScreen({ record }: { record: TicketRecord }): ReactElement {
       corner={<DraftsLeftChip noteId={ticket.id} />}
       attempts={model.attempts}
       footer={footer()}
+      footerStep={model.drafting ? 'drafting' : 'writing'}
     >
       <Segmented
         label={t('note.type')}

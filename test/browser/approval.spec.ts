@@ -149,6 +149,42 @@ test.describe('with a ticket ready', () => {
     await expect(app.choice('Written reply')).toBeChecked();
   });
 
+  test('a reply is not saved against a new total without a question', async ({
+    app,
+    page,
+  }) => {
+    await app.choose('Written reply');
+    await app.tap('Text the summary');
+    await app.pick('Add screenshot', await drawScreenshots(page, 1));
+    await expect(app.button('Remove Screenshot 1')).toBeVisible();
+    await app.tap('Back');
+    await app.fill('Rate', '100');
+    await app.tap('Done');
+    await app.tap('Get approval');
+    await app.tap('Save approval');
+    await expect(page.getByRole('dialog')).toContainText(
+      'You texted a total of $178.17, but it is now $286.17',
+    );
+  });
+
+  test('a double tap on Get approval does not save one', async ({
+    app,
+    page,
+  }) => {
+    await app.choose('Verbal');
+    await app.tap('Back');
+    const { x, y } = await app.button('Get approval').boundingBox();
+    // With the page's clock stopped, the two taps are always close together.
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.mouse.click(x + 40, y + 20);
+    await expect(app.button('Save approval')).toBeVisible();
+    await page.mouse.click(x + 40, y + 20);
+    await page.clock.resume();
+    await app.toList();
+    await expect(app.cards()).toContainText(['Draft']);
+  });
+
   test('without library access, the screenshot picker says why it needs it', async ({
     app,
   }) => {

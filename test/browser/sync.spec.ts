@@ -159,3 +159,22 @@ test('deleting the account warns about billing, and erases its tickets but not t
   await expect(app.heading('No tickets yet')).toBeVisible();
   await expect(app.button('2 of 3 drafts left')).toBeVisible();
 });
+
+test('a tax that one device refused is asked for on the other, not taken as none', async ({
+  app,
+  openDevice,
+  email,
+  mailbox,
+}) => {
+  await app.writeTicket();
+  await app.fill('Tax %', '8.255');
+  await app.toList();
+  await app.synced();
+
+  const tablet = appOn(await openDevice());
+  await tablet.signIn(email, mailbox);
+  await expect(tablet.cards()).not.toContainText('$');
+  await tablet.cards().click();
+  await tablet.tap('Get approval');
+  await expect(tablet.text('Enter the tax, or 0 for none.')).toBeInViewport();
+});

@@ -10,7 +10,7 @@ export const SIGNED = {
   signatureSvg: signatureToSvg(scribble),
 };
 
-export const offlineHardware = () => ({
+const offlineHardware = () => ({
   ...newHardware(),
   online: false,
   session: {

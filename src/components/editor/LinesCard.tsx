@@ -1,4 +1,9 @@
-import type { LaborLine, MaterialLine } from '@sayslip/core';
+import {
+  cleanText,
+  LIMITS,
+  type LaborLine,
+  type MaterialLine,
+} from '@sayslip/core';
 import type { TFunction } from 'i18next';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +25,21 @@ function offerLabel({ suggestion, words }: OfferedLine, t: TFunction): string {
 function linesOf(
   { suggestion, lineId: id }: OfferedLine,
   title: string,
+  t: TFunction,
 ): NewLines {
   switch (suggestion.kind) {
     case 'labor':
       return {
         labor: suggestion.hours.map((hours, index) => ({
           ...(index === 0 && { id }),
-          description: title,
+          description: suggestion.crew
+            ? cleanText(
+                t('editor.crewLine', { title, ...suggestion.crew }).slice(
+                  0,
+                  LIMITS.shortText,
+                ),
+              ).trim()
+            : title,
           hours,
         })),
       };
@@ -115,7 +128,7 @@ export const LinesCard = memo(function Lines({
                 fullLabel={t('editor.addFromNote', {
                   words: offerLabel(offer, t),
                 })}
-                onPress={() => add(linesOf(offer, title))}
+                onPress={() => add(linesOf(offer, title, t))}
               />
             ))}
           </Row>

@@ -83,7 +83,7 @@ export const TicketCard = memo(function ListCard({
           {summary.jobName || summary.title || t('list.untitled')}
         </Text>
         <Text variant="heading" maxFontSizeMultiplier={1.4}>
-          {formatMoney(summary.total, currency)}
+          {summary.total ? formatMoney(summary.total, currency) : '—'}
         </Text>
       </Row>
       {summary.jobName !== '' &&

@@ -1,6 +1,6 @@
 import type { Ticket } from '@sayslip/core';
 import type { PrintJob } from '../../device';
-import { asLocked } from '../facts';
+import { asLocked, numbering } from '../facts';
 import { approvalBlock } from './approval';
 import { letterhead, overview, pageCaption, voidMarks } from './header';
 import { markup } from './html';
@@ -21,8 +21,8 @@ type PrintRequest = Omit<Sheet, 'ticket'> & {
 
 /** "Change-order-12-rev-1-7F3A-92C1" */
 function fileName({ ticket, t }: Sheet): string {
-  const { type, number, revision, reference, status } = ticket;
-  const name = `${t(`documents.fileNames.${type}`)} ${t('ticket.number', { number, revision })} ${reference}`;
+  const { type, reference, status } = ticket;
+  const name = `${t(`documents.fileNames.${type}`)} ${numbering(ticket, t)} ${reference}`;
   const marked = status === 'voided' ? `${t('documents.void')} ${name}` : name;
   return marked.replace(/\W+/g, '-');
 }

@@ -34,7 +34,6 @@ export const account = {
     logo: 'Logo',
     addLogo: 'Add logo',
     changeLogo: 'Change logo',
-    removeLogo: 'Remove logo',
     pricing: 'Pricing',
     defaultTax: 'Default tax %',
     currency: 'Currency',

@@ -15,6 +15,7 @@ export const documents = {
   approvalOverleaf: 'The written approval is on the next page.',
   recorded: 'Recorded {{time}}.',
   zone: 'Times are {{zone}}.',
+  copy: 'copy',
   void: 'VOID',
   voided: 'This revision was voided. Its approval no longer stands.',
   voidedOn:

@@ -77,6 +77,8 @@ export const tickets = {
     fromNote: 'From your note',
     addFromNote: 'Add {{words}}',
     crew: '{{words}}: {{people}} × {{hoursEach}} h = {{totalHours}} h',
+    crewLine: '{{title}} ({{people}} people × {{hoursEach}} h)',
+    taxMissing: 'Enter the tax, or 0 for none.',
     flatPrice: 'Flat price: {{words}}',
     saidPrice: 'You said {{said}}, but no line or total matches it.',
     saidHours:
@@ -137,6 +139,10 @@ export const tickets = {
     notePlaceholder: 'Where, or who else heard it',
     noteHint: 'Printed on the PDF.',
     away: 'Customer not here? Text them the priced summary, then attach their reply.',
+    repriced:
+      'You texted a total of {{textedTotal}}, but it is now {{total}}. Text the summary again, and attach the new reply.',
+    repricedTitle: 'Did they agree to {{total}}?',
+    repricedConfirm: 'They did',
     textSummary: 'Text the summary',
     screenshots: 'Screenshots of the reply',
     addScreenshot: 'Add screenshot',
@@ -180,7 +186,7 @@ export const tickets = {
     approval: 'Approval',
     signature: 'Signature of {{name}}',
     voided: 'This revision is void. Its approval no longer stands.',
-    copy: 'Another device approved this ticket first. This version was kept as a copy, so nothing is lost.',
+    copy: 'This ticket was also approved on another device. This version was kept as a copy, so nothing is lost.',
     history: 'History',
     revision: 'Revision {{revision}}',
     openRevision: 'Open revision {{revision}}',

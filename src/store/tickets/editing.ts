@@ -10,7 +10,7 @@ import { stageLocalWork, stageOwnChange } from './staging';
 export const startTicket =
   (): Thunk<string> =>
   (dispatch, getState, { newId }) => {
-    const { taxPercent } = getState().account.profile;
+    const taxPercent = getState().account.profile.taxPercent || '0';
     const ticket = newTicket({
       id: newId(),
       number: 0,

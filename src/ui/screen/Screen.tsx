@@ -7,6 +7,7 @@ import { FormContext } from '../form/FormContext';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { size, space, themedStyles, useWindowShape } from '../theme';
+import { AfterDoubleTap } from './AfterDoubleTap';
 import { PageWidth } from './PageWidth';
 import { useFormHost } from './useFormHost';
 
@@ -32,6 +33,8 @@ export interface ScreenProps {
   header: ReactNode;
   /** Stays at the bottom: the main action, and what bears on it. */
   footer?: ReactNode;
+  /** Change it when a tap puts other buttons in the footer. */
+  footerStep?: string;
   /** Shown in the Done bar while a keypad is open. */
   keypadText?: string;
   /** Raise it after a refused submit to scroll to the first error. */
@@ -45,6 +48,7 @@ export interface ScreenProps {
 export function Screen({
   header,
   footer,
+  footerStep,
   keypadText,
   attempts = 0,
   twoPanes,
@@ -69,7 +73,11 @@ export function Screen({
         <LinkButton label={t('app.done')} onPress={() => Keyboard.dismiss()} />
       </Row>
     ) : (
-      footer && <View style={styles.actions}>{footer}</View>
+      footer && (
+        <AfterDoubleTap key={footerStep} style={styles.actions}>
+          {footer}
+        </AfterDoubleTap>
+      )
     );
 
   return (
