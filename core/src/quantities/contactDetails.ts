@@ -8,7 +8,7 @@ const STREETS = wordSet(
   'street st avenue ave road rd lane ln boulevard blvd court crescent terrace',
 );
 const DIALLED = phraseList(
-  'gate|door|alarm|lockbox|garage|entry|box code|combo|pin, code|combo|cell|phone is, lockbox|combo|cell|phone|mobile',
+  'gate|door|alarm|lockbox|garage|entry|box code|combo|pin, code|combo|lockbox|cell|phone is, lockbox|combo|cell|phone|mobile',
 );
 
 /** A street number, a phone number or a gate code, which a draft does well to leave out. */
