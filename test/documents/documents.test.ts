@@ -284,3 +284,11 @@ describe('the PDF’s HTML', () => {
     expect(nameOf('3/4" 李.b')).toBe('Change-order-12-rev-1-3-4-b');
   });
 });
+
+test('a copy kept from a merge says so, since it shares its number and reference', () => {
+  const ticket = approved(draftTicket({ copyOf: randomUUID() }));
+  const job = ticketPrintJob({ ticket, images: {}, country: 'US', t });
+  expect(job.html).toContain('#12 rev 1 copy');
+  expect(job.fileName).toContain('12-rev-1-copy');
+  expect(invoiceNote(ticket, t)).toContain('#12 rev 1 copy');
+});
