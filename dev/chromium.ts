@@ -10,16 +10,13 @@ const USUAL_PLACES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-/** Its message is the one line that says what to do. */
-class NoChromium extends Error {}
-
 export function findChromium(): string {
   const chosen = localEnv().CHROMIUM_PATH;
   for (const place of chosen ? [chosen] : USUAL_PLACES) {
     const path = which.sync(place, { nothrow: true });
     if (path) return path;
   }
-  throw new NoChromium(
+  throw new Error(
     `Can't find Chromium${chosen ? ` at ${chosen}` : ''}: install it, or set CHROMIUM_PATH in .env to where it is.`,
   );
 }

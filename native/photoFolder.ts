@@ -9,7 +9,7 @@ import {
 } from './files';
 import { IMAGE_TYPES, imageTypeOf, type ImageType } from './imageHeader';
 import type { Redraw } from './imageRedraw';
-import { createTurns } from './turns';
+import { createTurns } from '../src/models/turns';
 
 function fileNameOf(id: string): string {
   if (!/^[\w-]+$/.test(id)) throw new Error(`"${id}" can't name a file.`);

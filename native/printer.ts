@@ -1,7 +1,7 @@
 import type { generatePDF as GeneratePdf } from 'react-native-html-to-pdf';
 import type { Printer } from '../src/device';
 import { removeIfPresent, uriOf, type Files } from './files';
-import { createTurns } from './turns';
+import { createTurns } from '../src/models/turns';
 
 // Android gives up by itself after 30 seconds. iOS never does.
 export const PRINT_TIMEOUT_MS = 45_000;

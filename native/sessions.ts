@@ -1,7 +1,7 @@
 import { sessionSchema } from '@sayslip/core';
 import type * as KeychainLibrary from 'react-native-keychain';
 import type { KeyValueStore, SessionStore } from '../src/device';
-import { createTurns } from './turns';
+import { createTurns } from '../src/models/turns';
 
 type Keychain = Pick<
   typeof KeychainLibrary,

@@ -1,17 +1,10 @@
 import type { createAsyncStorage as CreateAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Devices, KeyValueStore } from '../src/device';
-import { createTurns } from './turns';
+import { inBatches } from '../src/models/batches';
+import { createTurns } from '../src/models/turns';
 
 // SQLite on older Android takes at most 999 values in a query.
 const KEYS_PER_QUERY = 500;
-
-function inBatches(keys: string[]): string[][] {
-  return Array.from(
-    { length: Math.ceil(keys.length / KEYS_PER_QUERY) },
-    (_, batch) =>
-      keys.slice(batch * KEYS_PER_QUERY, (batch + 1) * KEYS_PER_QUERY),
-  );
-}
 
 /** One named database an account: only those write atomically on iOS. */
 export function createStorageOpener(
@@ -27,7 +20,7 @@ export function createStorageOpener(
       getMany: keys =>
         inTurn(async () => {
           const values: Record<string, string | null> = {};
-          for (const batch of inBatches(keys)) {
+          for (const batch of inBatches(keys, KEYS_PER_QUERY)) {
             Object.assign(values, await database.getMany(batch));
           }
           return values;
@@ -35,7 +28,7 @@ export function createStorageOpener(
       setMany: entries => inTurn(() => database.setMany(entries)),
       removeMany: keys =>
         inTurn(async () => {
-          for (const batch of inBatches(keys)) {
+          for (const batch of inBatches(keys, KEYS_PER_QUERY)) {
             await database.removeMany(batch);
           }
         }),

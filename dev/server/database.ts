@@ -20,9 +20,6 @@ export function withDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-/** Its message is the one line that says what to do. */
-class NoDatabaseServer extends Error {}
-
 /** Runs `work` on the server's own `postgres` database, from where others are made and dropped. */
 export async function onDatabaseServer<Result>(
   databaseUrl: string,
@@ -33,7 +30,7 @@ export async function onDatabaseServer<Result>(
     connectionTimeoutMillis: 10_000,
   });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new NoDatabaseServer(
+    throw new Error(
       `Can't use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): start it, or set DATABASE_URL in .env to a server that is running.`,
     );
   });

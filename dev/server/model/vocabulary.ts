@@ -20,7 +20,7 @@ export function everywhere(once: RegExp): RegExp {
   return new RegExp(once, `${once.flags}g`);
 }
 
-export function table(pairs: string): Map<string, string> {
+function table(pairs: string): Map<string, string> {
   return new Map(list(pairs).map(pair => pair.split('=') as [string, string]));
 }
 

@@ -1,5 +1,6 @@
 import type { Ticket } from '@sayslip/core';
 import type { KeyValueStore } from '../../device';
+import { inBatches } from '../../models/batches';
 import type { OutboxItem } from '../../models/outbox';
 import type { SavedAccount } from '../../models/savedAccount';
 import {
@@ -8,10 +9,11 @@ import {
   type TicketRecord,
 } from '../../models/ticketRecord';
 import type { TicketSummary } from '../../models/ticketSummary';
-import { createWriteBuffer, inBatches } from './writeBuffer';
+import { createWriteBuffer } from './writeBuffer';
 
 const FORMAT = 1;
 const FIRST_PAGE = 50;
+const LATER_PAGE = 500;
 
 export interface Counters {
   /** How far this phone has pulled. */
@@ -75,7 +77,7 @@ export async function openAccountDisk(
   const summaryKeys = new Map(newestFirst.map(key => [idInKey(key), key]));
   const pages = [
     newestFirst.slice(0, FIRST_PAGE),
-    ...inBatches(newestFirst.slice(FIRST_PAGE)),
+    ...inBatches(newestFirst.slice(FIRST_PAGE), LATER_PAGE),
   ];
 
   async function readSummaries(keys: string[]): Promise<TicketSummary[]> {
