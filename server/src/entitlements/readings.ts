@@ -20,10 +20,8 @@ const LINKS_FOLLOWED = 10;
 
 /** Stops waiting for a slow store; the work itself goes on. */
 export function waitBriefly(work: Promise<void>): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, PATIENCE);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  // Unlike a plain timer, this one doesn't keep a closed server's process alive.
+  return waitUntil(AbortSignal.timeout(PATIENCE), work);
 }
 
 /** Stops waiting when `signal` aborts; the work itself goes on. */
