@@ -1,4 +1,9 @@
-import { imageIdsOf, ticketTotals, type Ticket } from '@sayslip/core';
+import {
+  imageIdsOf,
+  isLinePriced,
+  ticketTotals,
+  type Ticket,
+} from '@sayslip/core';
 
 export type JobDetails = Pick<
   Ticket,
@@ -61,11 +66,7 @@ function lacksAnAmount({
   materialLines,
 }: Ticket): boolean {
   if (status !== 'draft' || noCharge) return false;
-  return (
-    !taxPercent ||
-    laborLines.some(line => !line.hours || !line.rate) ||
-    materialLines.some(line => !line.quantity || !line.unitPrice)
-  );
+  return !taxPercent || ![...laborLines, ...materialLines].every(isLinePriced);
 }
 
 export function summarize(ticket: Ticket): TicketSummary {

@@ -1,5 +1,6 @@
 import {
   buildApprovalLine,
+  isLinePriced,
   isSignature,
   readinessProblems,
   readSignature,
@@ -42,6 +43,16 @@ describe('before approval', () => {
     expect(readinessProblems(draftTicket({ materialLines: [line] }))).toEqual([
       { field: `${line.id}.unitPrice`, code: 'required' },
     ]);
+  });
+
+  test.each([
+    ['hours', laborLine],
+    ['rate', laborLine],
+    ['quantity', materialLine],
+    ['unitPrice', materialLine],
+  ])('a line is priced with %s at zero, but not blank', (amount, line) => {
+    expect(isLinePriced(line({ [amount]: '0', description: '' }))).toBe(true);
+    expect(isLinePriced(line({ [amount]: '' }))).toBe(false);
   });
 
   test('"no charge" needs no line, and locks without the hidden ones', () => {

@@ -1,5 +1,11 @@
 import { LIMITS } from '../limits';
-import { ticketFieldsSchema, type Photo, type Ticket } from './schema';
+import {
+  ticketFieldsSchema,
+  type LaborLine,
+  type MaterialLine,
+  type Photo,
+  type Ticket,
+} from './schema';
 import { readSignature } from './signature';
 
 export interface TicketProblem {
@@ -48,21 +54,23 @@ function blanks<Field extends string>(
   );
 }
 
+function missingAmounts(line: LaborLine | MaterialLine): TicketProblem[] {
+  return 'hours' in line
+    ? blanks(line, ['hours', 'rate'], `${line.id}.`)
+    : blanks(line, ['quantity', 'unitPrice'], `${line.id}.`);
+}
+
+/** Whether a line has every amount that its total needs. */
+export function isLinePriced(line: LaborLine | MaterialLine): boolean {
+  return missingAmounts(line).length === 0;
+}
+
 /** What a draft still needs before a customer can approve it, in the editor's order. */
 export function readinessProblems(ticket: Ticket): TicketProblem[] {
-  const { laborLines, materialLines } = ticket;
+  const lines = [...ticket.laborLines, ...ticket.materialLines];
   const lineProblems = [
-    ...problemIf(
-      laborLines.length + materialLines.length === 0,
-      'lines',
-      'needsLine',
-    ),
-    ...laborLines.flatMap(line =>
-      blanks(line, ['hours', 'rate'], `${line.id}.`),
-    ),
-    ...materialLines.flatMap(line =>
-      blanks(line, ['quantity', 'unitPrice'], `${line.id}.`),
-    ),
+    ...problemIf(lines.length === 0, 'lines', 'needsLine'),
+    ...lines.flatMap(missingAmounts),
   ];
   return [
     ...blanks(ticket, ['jobName', 'customerName', 'scope']),

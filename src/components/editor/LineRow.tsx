@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  isLinePriced,
   lineTotal,
   type LaborLine,
   type MaterialLine,
@@ -58,9 +59,7 @@ export const LineRow = memo(function Line({
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const isLabor = 'hours' in line;
-  const isPriced = isLabor
-    ? line.hours && line.rate
-    : line.quantity && line.unitPrice;
+  const isPriced = isLinePriced(line);
   const isBlank = !(isLabor ? line.hours : line.quantity);
 
   const [unfolded, setUnfolded] = useState(!foldable || fresh);
