@@ -186,6 +186,7 @@ test.each([
   ],
   ['a null reason', drafts({ reason: null })],
   ['a placeholder for a reason', drafts({ reason: 'N/A' })],
+  ['a refusal for a reason', drafts({ reason: 'The note does not say why.' })],
   ['fields of its own', drafts({ used: 0, total: '$90' })],
   [
     'text that cannot be stored',
@@ -205,8 +206,9 @@ describe.each([
   [{ approvalWording: ' ' }, ['approvalWording']],
   [
     { title: '', scope: "I'm sorry, but I can't help.", approvalWording: '' },
-    ['title', 'approvalWording'],
+    ['title', 'scope', 'approvalWording'],
   ],
+  [{ scope: "I'm sorry, I can't help with that" }, ['scope']],
   ...['...', 'N/A', 'None.', '\u200b', '\u3164'].map(scope => [
     { scope },
     ['scope'],
@@ -240,6 +242,12 @@ test.each([
   const body = { ...NOTE, roughNote: words };
   expect((await askForDraft(user, { body })).body).toMatchObject(draft);
   expect(model.requests).toHaveLength(1);
+});
+
+test('a scope that says what cannot be done on site is no refusal', async () => {
+  const scope = `We cannot reuse the old boxes. ${DRAFT.scope}`;
+  model.script(drafts({ scope }));
+  expect((await askForDraft(user)).body).toMatchObject({ scope, used: 1 });
 });
 
 describe('nothing is charged, and the same key can try again, after', () => {

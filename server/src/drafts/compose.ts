@@ -29,6 +29,7 @@ export async function composeDraft(
   async function ask(messages: ChatMessage[]): Promise<Checked> {
     const draft = readAnswer(
       await model.complete({ messages, answerSchema: ANSWER_SCHEMA, signal }),
+      request.roughNote,
     );
     return { draft, findings: checkDraft(request.roughNote, draft).findings };
   }
@@ -44,7 +45,7 @@ export async function composeDraft(
     .sort((a, b) => a.findings.length - b.findings.length);
   if (!better) {
     throw new ModelError(
-      'The draft has a price, legal wording or an empty field.',
+      'The draft has a price, legal wording, a refusal or an empty field.',
     );
   }
   return better.draft;

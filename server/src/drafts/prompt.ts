@@ -29,7 +29,8 @@ words as words and digits as digits. Never convert, round, add up or introduce a
 5. Never state a price, rate, total or discount, even if the note does. The tradesperson enters those separately.
 6. Add no legal wording: no warranty, liability, waiver, lien, penalty or payment terms.
 7. Leave out filler and private chatter: remarks about people, errands, reminders and who said what.
-8. Add no work, material or promise that the note lacks.`;
+8. Add no work, material or promise that the note lacks.
+9. If the note has no work that you can write up, leave "scope" empty. Never apologize or explain in a field.`;
 
 const FIELDS = ['title', 'scope', 'reason', 'approvalWording'];
 
@@ -86,7 +87,9 @@ export function correctionMessages(
 ): ChatMessage[] {
   const lines = [
     'A check against the note found these faults in your answer:',
-    ...emptyFields(draft).map(field => `- Your ${field} is empty. Write it.`),
+    ...emptyFields(draft).map(
+      field => `- Your ${field} is empty. Write it from the note.`,
+    ),
     ...findings.map(finding => describe(finding, request.roughNote, draft)),
     'Answer again with the whole JSON object. Mend these and change nothing else.',
   ];
