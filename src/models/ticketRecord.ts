@@ -21,7 +21,7 @@ export interface ApprovalForm extends Pick<
 export interface LocalWork {
   /** By field: what was typed but can't go on the ticket, such as a tax of "8.875". */
   unread: Record<string, string>;
-  /** Kept until its draft arrives, so asking again is never charged twice. */
+  /** Kept until its draft is accepted or discarded, so asking again is never charged twice. */
   draftRequest: (DraftRequest & { key: string }) | null;
   /** A paid-for draft that is not yet accepted or discarded. */
   aiDraft: Draft | null;
@@ -42,4 +42,16 @@ export const NO_LOCAL_WORK: LocalWork = {
 export interface TicketRecord {
   ticket: Ticket;
   local: LocalWork;
+}
+
+/** Whether the note or the type has changed since a draft was asked for. */
+export function editedSinceRequest({
+  ticket,
+  local: { draftRequest },
+}: TicketRecord): boolean {
+  return (
+    draftRequest !== null &&
+    (draftRequest.roughNote !== ticket.roughNote.trim() ||
+      draftRequest.type !== ticket.type)
+  );
 }

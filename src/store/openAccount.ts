@@ -74,6 +74,7 @@ export async function openAccount({
       account: lane(syncAccount),
       purchases: lane(syncPurchases),
     },
+    draftCalls: new Map(),
     now: () => devices.now() + disk.counters().clockOffset,
     newId: () => idFromBytes(devices.randomBytes(16)),
   };

@@ -27,6 +27,8 @@ export interface Tools {
   disk: AccountDisk;
   photos: PhotoFolder;
   lanes: Record<LaneName, Lane>;
+  /** By ticket: the way to cancel its latest request for an AI draft. */
+  draftCalls: Map<string, AbortController>;
   /** Epoch milliseconds: the phone's clock, corrected by the last server reply. */
   now(): number;
   newId(): string;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TicketType } from '@sayslip/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAsk } from '../context/dialog';
@@ -9,6 +9,7 @@ import type { TicketRecord } from '../models/ticketRecord';
 import { recentJobs, type JobDetails } from '../models/ticketSummary';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
+  cancelDraft,
   giveConsent,
   lookUpConsent,
   requestDraft,
@@ -54,7 +55,6 @@ export function useNoteViewModel({
   const [attempts, setAttempts] = useState(0);
   const consenting = useTask<void>();
   const drafting = useTask<DraftFailure | undefined>();
-  const request = useRef<AbortController>(null);
   const review = (): void => navigation.navigate('Review', { id });
 
   async function mayUseAi(): Promise<boolean> {
@@ -72,8 +72,7 @@ export function useNoteViewModel({
   }
 
   async function send(): Promise<DraftFailure | undefined> {
-    request.current = new AbortController();
-    const outcome = await dispatch(requestDraft(id, request.current.signal));
+    const outcome = await dispatch(requestDraft(id));
     // If the user has gone elsewhere, the draft waits for them on the ticket.
     if (outcome === 'cancelled' || !navigation.isFocused()) return;
     if (outcome === 'drafted') review();
@@ -102,7 +101,7 @@ export function useNoteViewModel({
         if (await mayUseAi()) await drafting.run(send);
       });
     },
-    cancel: () => request.current?.abort(),
+    cancel: () => dispatch(cancelDraft(id)),
     review,
     writeMyself: () => writeMyself(id),
     remove: useDeleteTicket(ticket),

@@ -11,6 +11,7 @@ import { useAsk } from '../context/dialog';
 import { LONGEST_KEPT_INPUT, readField } from '../models/fields';
 import type { TicketRecord } from '../models/ticketRecord';
 import { useAppDispatch } from '../store/hooks';
+import { forgetDraft } from '../store/tickets/drafting';
 import { editLocalWork } from '../store/tickets/editing';
 import { fillFields } from '../store/tickets/typing';
 import { useTicketNavigation } from './shared/useTicketNavigation';
@@ -79,7 +80,7 @@ export function useReviewViewModel(
       dispatch(
         fillFields(id, { ...wording, reason: wording.reason || ticket.reason }),
       );
-      void dispatch(editLocalWork(id, { aiDraft: null }));
+      void dispatch(forgetDraft(id));
       show(id, 'Editor');
     },
     async discard() {
@@ -91,7 +92,7 @@ export function useReviewViewModel(
         destructive: true,
       });
       if (!confirmed) return;
-      void dispatch(editLocalWork(id, { aiDraft: null }));
+      void dispatch(forgetDraft(id));
       show(id, 'Note');
     },
   };

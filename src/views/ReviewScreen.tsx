@@ -7,7 +7,7 @@ import { DraftCard, DraftForm } from '../components/review/DraftCard';
 import { MarkedText } from '../components/review/MarkedText';
 import { noteMarks } from '../components/review/marks';
 import { Verdict } from '../components/review/Verdict';
-import type { TicketRecord } from '../models/ticketRecord';
+import { editedSinceRequest, type TicketRecord } from '../models/ticketRecord';
 import {
   Button,
   Card,
@@ -78,6 +78,9 @@ function Review({
       attempts={model.attempts}
       footer={footer}
     >
+      {editedSinceRequest(record) && (
+        <Notice tone="info" icon="clock" text={t('review.earlierNote')} />
+      )}
       {!verdictAtForm && verdict}
       <Panes
         first={

@@ -1,5 +1,10 @@
 import { expect, NOTE, test } from './app';
 
+const loseNextReply = page =>
+  page.route('**/ai/draft', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
 test('a rough note becomes a checked, priced ticket that survives a restart', async ({
   app,
 }) => {
@@ -146,11 +151,7 @@ test('a draft whose reply was lost is not charged again, even after a restart', 
   app,
   page,
 }) => {
-  await page.route(
-    '**/ai/draft',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseNextReply(page);
   await app.startNote();
   await app.askForFirstDraft();
   await expect(app.text('Your note is saved')).toBeVisible();
@@ -161,6 +162,29 @@ test('a draft whose reply was lost is not charged again, even after a restart', 
   await app.tap('Draft with AI');
   await expect(app.heading('Review draft')).toBeVisible();
   await expect(app.button('2 of 3 drafts left')).toBeVisible();
+});
+
+test('a draft whose reply was lost is shown, and checked, after the note is edited', async ({
+  app,
+  page,
+}) => {
+  await loseNextReply(page);
+  await app.startNote('Move three outlets higher');
+  await app.askForFirstDraft();
+  await expect(app.text('Your note is saved')).toBeVisible();
+
+  await app.fill('What changed?', 'Move four outlets higher');
+  await app.tap('Draft with AI');
+  await expect(app.text('counted before your last changes')).toBeVisible();
+  await expect(app.text(/You said “four.*the draft says “three/)).toBeVisible();
+  await expect(app.button('2 of 3 drafts left')).toBeVisible();
+
+  await app.tap('Discard');
+  await app.answer('Discard draft');
+  await app.tap('Draft with AI');
+  await expect(app.part('draft-scope')).toContainText('four outlets');
+  await expect(app.text('counted before your last changes')).toBeHidden();
+  await expect(app.button('1 of 3 drafts left')).toBeVisible();
 });
 
 test('a failed draft offers a retry, and keeps the note', async ({

@@ -107,6 +107,11 @@ const ATTEMPTS = {
       (await other.call('POST', '/ai/draft', DRAFT_CALL)).body,
     ).toMatchObject({ used: 1, allowance: 3 });
   },
+  async 'GET /ai/draft'(other, owner) {
+    const path = `/ai/draft?key=${DRAFT_CALL.headers['idempotency-key']}`;
+    expect((await owner.call('GET', path)).status).toBe(200);
+    expect((await other.call('GET', path)).status).toBe(404);
+  },
   async 'POST /entitlements/verify'(other, { purchase }) {
     expect((await world.verify(other, purchase)).status).toBe(409);
     expect(await world.planOf(other)).toEqual(FREE);

@@ -175,6 +175,40 @@ describe('an idempotency key', () => {
   });
 });
 
+describe('looking a key up', () => {
+  const lookUp = () => user.call('GET', '/ai/draft?key=k');
+
+  test('says to wait, then gives the counted draft for nothing', async () => {
+    const draft = await startDraft({ key: 'k' });
+    expect((await lookUp()).body.code).toBe('draft_in_flight');
+    await draft.finish();
+    expect((await lookUp()).body).toEqual(DRAFT);
+    expect((await usage()).used).toBe(1);
+  });
+
+  test("finds the draft after its month's attempts are purged", async () => {
+    await askForDraft(user, { key: 'k' });
+    server.clock.advance(30 * DAY);
+    await runUpkeep(server.deps, server.app.log);
+    expect((await lookUp()).body).toEqual(DRAFT);
+  });
+
+  test('finds and starts nothing if the key is new, failed or lapsed', async () => {
+    expect((await lookUp()).status).toBe(404);
+    expect(model.requests).toEqual([]);
+
+    model.script(replies(500, {}));
+    await askForDraft(user, { key: 'k' });
+    expect((await lookUp()).status).toBe(404);
+
+    const stalled = await startDraft({ key: 'k' });
+    server.clock.advance(MINUTE);
+    expect((await lookUp()).status).toBe(404);
+    await stalled.finish();
+    expect((await usage()).used).toBe(0);
+  });
+});
+
 describe('a draft in flight', () => {
   test('holds no database connection', async () => {
     const draft = await startDraft();

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { DraftReply, DraftRequest } from '@sayslip/core';
+import type { Draft, DraftReply, DraftRequest } from '@sayslip/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Deps } from '../deps';
 import type { Entitlements } from '../entitlements';
 import { ApiError, rateLimited, unauthorized } from '../http/errors';
 import { SECOND } from '../time';
 import { composeDraft } from './compose';
-import { count, release, reserve, type Attempt } from './quota';
+import { attemptWithKey, count, release, reserve, type Attempt } from './quota';
 
 /** The lease outlasts the deadline by this much, so a draft that ends in time can be counted. */
 export const LEASE_MARGIN = 5 * SECOND;
@@ -30,6 +30,13 @@ function draftFailed(status: 502 | 504): ApiError {
   const message =
     'The draft could not be made, and was not counted. Try again.';
   return new ApiError(status, 'draft_failed', message);
+}
+
+function draftInFlight(): ApiError {
+  const message = 'A draft is still being made. Try again in a moment.';
+  return new ApiError(429, 'draft_in_flight', message, {
+    retryAfterSeconds: 1,
+  });
 }
 
 async function draftInReservedPlace(
@@ -96,14 +103,7 @@ export async function draftFor(
         { details: usage },
       );
     case 'inFlight':
-      throw new ApiError(
-        429,
-        'draft_in_flight',
-        'A draft is still being made. Try again in a moment.',
-        {
-          retryAfterSeconds: 1,
-        },
-      );
+      throw draftInFlight();
     case 'rateLimited':
       throw rateLimited(
         'Too many drafts were started. Try again later.',
@@ -119,4 +119,21 @@ export async function draftFor(
     case 'noAccount':
       throw unauthorized();
   }
+}
+
+/** The draft that a key has already paid for. Unlike a replay, this never starts a new one. */
+export async function keptDraft(
+  deps: Deps,
+  userId: string,
+  idempotencyKey: string,
+): Promise<Draft> {
+  const { draft, inFlight } = await attemptWithKey(
+    deps,
+    userId,
+    idempotencyKey,
+  );
+  if (draft) return draft;
+  throw inFlight
+    ? draftInFlight()
+    : new ApiError(404, 'not_found', 'No draft is kept for this key.');
 }

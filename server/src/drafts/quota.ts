@@ -119,6 +119,25 @@ export async function count(
   return rows[0]?.used ?? null;
 }
 
+/** What became of the latest attempt with this key. */
+export async function attemptWithKey(
+  { db, now }: Deps,
+  userId: string,
+  idempotencyKey: string,
+): Promise<{ draft: Draft | null; inFlight: boolean }> {
+  const row = await db
+    .selectFrom('draft_replies')
+    .leftJoin('draft_attempts', 'id', 'attempt_id')
+    .select(['draft', 'lease_ends_at'])
+    .where('user_id', '=', userId)
+    .where('idempotency_key', '=', idempotencyKey)
+    .executeTakeFirst();
+  return {
+    draft: row?.draft ?? null,
+    inFlight: !!row?.lease_ends_at && row.lease_ends_at > now(),
+  };
+}
+
 export async function release({ db }: Deps, { id }: Attempt): Promise<void> {
   await db
     .updateTable('draft_attempts')

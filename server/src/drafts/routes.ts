@@ -1,13 +1,16 @@
 import {
   draftReplySchema,
   draftRequestSchema,
+  draftSchema,
+  textSchema,
   usageSchema,
 } from '@sayslip/core';
 import { z } from 'zod';
 import { errorSchema } from '../http/errors';
 import type { App } from '../http/types';
-import { draftFor, type Drafting } from './drafting';
+import { draftFor, keptDraft, type Drafting } from './drafting';
 
+const keySchema = textSchema(255).min(1);
 const quotaSpentSchema = errorSchema.extend(
   usageSchema.omit({ resetsAt: true }).shape,
 );
@@ -19,7 +22,7 @@ export function draftRoutes(app: App, drafting: Drafting): void {
       schema: {
         summary: 'Draft wording from a rough note',
         headers: z.looseObject({
-          'idempotency-key': z.string().min(1).max(255).optional(),
+          'idempotency-key': keySchema.optional(),
         }),
         body: draftRequestSchema,
         response: {
@@ -46,5 +49,17 @@ export function draftRoutes(app: App, drafting: Drafting): void {
         log,
       }).finally(() => clearTimeout(deadline));
     },
+  );
+
+  app.get(
+    '/ai/draft',
+    {
+      schema: {
+        summary: 'The draft that was counted for an Idempotency-Key',
+        querystring: z.object({ key: keySchema }),
+        response: { 200: draftSchema, 404: errorSchema, 429: errorSchema },
+      },
+    },
+    ({ userId, query }) => keptDraft(drafting, userId, query.key),
   );
 }

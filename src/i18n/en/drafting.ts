@@ -21,7 +21,7 @@ export const drafting = {
       failed:
         'The draft didn’t come through, and it wasn’t counted. Your note is saved. Try again.',
       noReply:
-        'No reply came. Your note is saved. Try again: the same note never counts twice.',
+        'No reply came. Your note is saved. Try again: if a draft was counted, you get that one.',
       unreachable:
         'AI needs a connection. Your note is saved. Try again when you have a signal.',
       rateLimited:
@@ -31,6 +31,8 @@ export const drafting = {
   review: {
     title: 'Review draft',
     yourNote: 'Your note',
+    earlierNote:
+      'This draft was made and counted before your last changes. Edit it, or discard it and draft again.',
     allKept_one: '1 quantity kept',
     allKept_other: 'All {{count}} quantities kept',
     nothingToCheck: 'No quantities to check',

@@ -1,11 +1,10 @@
-import {
-  DRAFT_DEADLINE_MS,
-  type DraftReply,
-  type DraftRequest,
-  type Usage,
-} from '@sayslip/core';
+import { DRAFT_DEADLINE_MS, type Draft, type Usage } from '@sayslip/core';
 import type { GenericAbortSignal } from 'axios';
-import { postDraft } from '../../services/drafts';
+import {
+  editedSinceRequest,
+  type TicketRecord,
+} from '../../models/ticketRecord';
+import { getKeptDraft, postDraft } from '../../services/drafts';
 import { isUnreachable, refusalOf } from '../../services/http';
 import { refreshPlan, updatePlan } from '../account/plan';
 import { stageAccount } from '../account/staging';
@@ -38,16 +37,15 @@ export const giveConsent =
     void dispatch(save());
   };
 
-/** An earlier try with this key may still be running on the server; its draft is worth the wait. */
-async function askUntilAnswered(
-  { api, devices }: Tools,
-  request: DraftRequest & { key: string },
-  signal: GenericAbortSignal,
-): Promise<DraftReply> {
+/** An earlier try with the same key may still be running on the server; its draft is worth the wait. */
+async function askUntilAnswered<Reply>(
+  { devices }: Tools,
+  ask: () => Promise<Reply>,
+): Promise<Reply> {
   const giveUpAt = devices.now() + DRAFT_DEADLINE_MS.app;
   for (;;) {
     try {
-      return await postDraft(api, request, signal);
+      return await ask();
     } catch (error) {
       const refusal = refusalOf(error);
       if (refusal?.code !== 'draft_in_flight' || devices.now() > giveUpAt)
@@ -59,28 +57,55 @@ async function askUntilAnswered(
   }
 }
 
+/** A draft that was counted but never arrived comes before a new one, even if the note has changed. */
+const fetchDraft =
+  (record: TicketRecord, signal: GenericAbortSignal): Thunk<Promise<Draft>> =>
+  async (dispatch, _getState, tools) => {
+    const { id, type, roughNote } = record.ticket;
+    let earlier = record.local.draftRequest;
+    if (earlier && editedSinceRequest(record)) {
+      const { key } = earlier;
+      const kept = await askUntilAnswered(tools, () =>
+        getKeptDraft(tools.api, key, signal),
+      );
+      if (kept) {
+        void dispatch(refreshPlan());
+        return kept;
+      }
+      earlier = null;
+    }
+
+    const request = earlier ?? {
+      key: tools.newId(),
+      roughNote: roughNote.trim(),
+      type,
+    };
+    await dispatch(editLocalWork(id, { draftRequest: request }));
+    const { used, allowance, ...draft } = await askUntilAnswered(tools, () =>
+      postDraft(tools.api, request, signal),
+    );
+    dispatch(updatePlan({ used, allowance }));
+    return draft;
+  };
+
+export const cancelDraft =
+  (id: string): Thunk =>
+  (_dispatch, _getState, { draftCalls }) =>
+    draftCalls.get(id)?.abort();
+
 export const requestDraft =
-  (id: string, signal: GenericAbortSignal): Thunk<Promise<DraftOutcome>> =>
-  async (dispatch, getState, tools) => {
+  (id: string): Thunk<Promise<DraftOutcome>> =>
+  async (dispatch, getState, { draftCalls }) => {
     const record = getState().tickets.records[id];
     if (!record) return 'cancelled';
-    const { type } = record.ticket;
-    const roughNote = record.ticket.roughNote.trim();
-    const earlier = record.local.draftRequest;
-    const request =
-      earlier?.roughNote === roughNote && earlier.type === type
-        ? earlier
-        : { key: tools.newId(), roughNote, type };
-    await dispatch(editLocalWork(id, { draftRequest: request }));
+    // A call outlives its screen. Were two to run, the later draft would replace the earlier unseen.
+    dispatch(cancelDraft(id));
+    const call = new AbortController();
+    draftCalls.set(id, call);
 
     try {
-      const { used, allowance, ...aiDraft } = await askUntilAnswered(
-        tools,
-        request,
-        signal,
-      );
-      dispatch(updatePlan({ used, allowance }));
-      await dispatch(editLocalWork(id, { draftRequest: null, aiDraft }));
+      const aiDraft = await dispatch(fetchDraft(record, call.signal));
+      await dispatch(editLocalWork(id, { aiDraft }));
       return 'drafted';
     } catch (error) {
       const refusal = refusalOf<Usage>(error);
@@ -93,8 +118,12 @@ export const requestDraft =
         );
         return 'quotaSpent';
       }
-      if (signal.aborted) return 'cancelled';
+      if (call.signal.aborted) return 'cancelled';
       if (refusal) return refusal.status === 429 ? 'rateLimited' : 'failed';
       return isUnreachable(error) ? 'unreachable' : 'noReply';
     }
   };
+
+/** For a draft that has been accepted or discarded: the next request is a new one. */
+export const forgetDraft = (id: string): Thunk<Promise<boolean>> =>
+  editLocalWork(id, { draftRequest: null, aiDraft: null });
