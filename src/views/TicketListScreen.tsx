@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListHeader } from '../components/list/ListHeader';
+import { ListSummary } from '../components/list/ListSummary';
 import { TicketCard } from '../components/list/TicketCard';
 import {
   Button,
@@ -16,6 +17,7 @@ import {
   Stack,
   themedStyles,
   usePageWidth,
+  useWindowShape,
   Waiting,
 } from '../ui';
 import {
@@ -34,11 +36,13 @@ export function TicketListScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { short } = useWindowShape();
   const model = useTicketListViewModel();
   const retry = { label: t('app.retry'), onPress: model.refresh };
 
   const controls = (
     <Stack gap="xs">
+      {short && <ListSummary compact draftCount={model.draftCount} />}
       {model.olderFailed && (
         <Notice tone="bad" text={t('list.olderFailed')} action={retry} />
       )}

@@ -142,6 +142,7 @@ for (const [setup, [options, names]] of Object.entries(SETUPS)) {
       await app.answer('Void and reopen');
       await expect(app.button('Get approval')).toBeVisible();
       await app.toList();
+      await expect(app.button('1 of 3 drafts left')).toBeInViewport();
       await look('list', app.text('Everything is synced'));
       await app.tap('Settings');
       await look('settings', app.field('Business name'));

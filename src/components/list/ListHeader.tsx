@@ -10,7 +10,6 @@ import {
   radius,
   Row,
   size,
-  Stack,
   Tappable,
   Text,
   themedStyles,
@@ -18,7 +17,7 @@ import {
   type IconName,
 } from '../../ui';
 import { SaveFailedNotice } from '../AppScreen';
-import { DraftsLeftChip } from '../DraftsLeftChip';
+import { ListSummary } from './ListSummary';
 
 const SYNC_ICONS: Record<SyncStatus, IconName> = {
   synced: 'cloud',
@@ -103,15 +102,7 @@ export function ListHeader({
       </Row>
       {!short && (
         <Card>
-          <Row>
-            <Stack fill gap="none">
-              <Text variant="display">{draftCount}</Text>
-              <Text variant="small" color="quiet">
-                {t('list.toApprove', { count: draftCount })}
-              </Text>
-            </Stack>
-            <DraftsLeftChip tone="info" />
-          </Row>
+          <ListSummary draftCount={draftCount} />
         </Card>
       )}
       <SaveFailedNotice />
