@@ -1,4 +1,11 @@
-import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Tappable } from '../buttons';
 import { Icon, type IconName } from '../Icon';
@@ -83,6 +90,9 @@ export interface TextFieldProps extends Pick<
   icon?: IconName;
   prefix?: string;
   tall?: boolean;
+  inputRef?: RefObject<TextInput | null>;
+  /** The field that the return key moves to, with the keyboard staying open. */
+  next?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -96,6 +106,8 @@ export function TextField({
   prefix,
   tall,
   autoFocus,
+  inputRef,
+  next,
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useFieldStyles();
@@ -130,7 +142,13 @@ export function TextField({
         <TextInput
           key={shown.generation}
           {...KINDS[kind]}
+          {...(next && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => next.current?.focus(),
+          })}
           {...input}
+          ref={inputRef}
           aria-label={label}
           autoFocus={autoFocus && shown.generation === 0}
           defaultValue={shown.initial}
