@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAsk } from '../context/dialog';
+import { failureOf, type DraftFailure } from '../models/draftStatus';
 import type { Navigation } from '../models/routes';
 import type { TicketRecord } from '../models/ticketRecord';
 import { recentJobs, type JobDetails } from '../models/ticketSummary';
@@ -13,9 +14,9 @@ import {
   giveConsent,
   lookUpConsent,
   requestDraft,
-  type DraftFailure,
 } from '../store/tickets/drafting';
 import { editTicket } from '../store/tickets/editing';
+import { draftStatusChanged } from '../store/tickets/slice';
 import { fillFields } from '../store/tickets/typing';
 import { useDeleteTicket } from './shared/useDeleteTicket';
 import { useTask } from './shared/useTask';
@@ -53,13 +54,13 @@ export function useNoteViewModel({
     ),
   );
   const [attempts, setAttempts] = useState(0);
-  const consenting = useTask<void>();
-  const drafting = useTask<DraftFailure | undefined>();
+  const asking = useTask<void>();
+  const status = useAppSelector(state => state.tickets.draftStatuses[id]);
   const review = (): void => navigation.navigate('Review', { id });
 
   async function mayUseAi(): Promise<boolean> {
     const consent = await dispatch(lookUpConsent());
-    if (!consent) drafting.setResult('unreachable');
+    if (!consent) dispatch(draftStatusChanged({ id, status: 'unreachable' }));
     if (!consent || consent.given) return consent !== null;
     const agreed = await ask({
       title: t('note.consentTitle'),
@@ -71,14 +72,13 @@ export function useNoteViewModel({
     return agreed;
   }
 
-  async function send(): Promise<DraftFailure | undefined> {
+  async function send(): Promise<void> {
     const outcome = await dispatch(requestDraft(id));
     // If the user has gone elsewhere, the draft waits for them on the ticket.
-    if (outcome === 'cancelled' || !navigation.isFocused()) return;
+    if (!navigation.isFocused()) return;
     if (outcome === 'drafted') review();
     else if (outcome === 'quotaSpent')
       navigation.navigate('Plans', { noteId: id });
-    else return outcome;
   }
 
   return {
@@ -91,14 +91,14 @@ export function useNoteViewModel({
     setType: type => dispatch(editTicket(id, { type })),
     attempts,
     noteMissing: attempts > 0 && ticket.roughNote === '',
-    drafting: drafting.busy,
-    failure: drafting.result,
+    drafting: status === 'drafting',
+    failure: failureOf(status),
     draft() {
       Keyboard.dismiss();
       if (ticket.roughNote === '' || 'roughNote' in local.unread)
         return setAttempts(attempts + 1);
-      void consenting.run(async () => {
-        if (await mayUseAi()) await drafting.run(send);
+      void asking.run(async () => {
+        if (await mayUseAi()) await send();
       });
     },
     cancel: () => dispatch(cancelDraft(id)),

@@ -1,5 +1,7 @@
 import { expect, NOTE, test } from './app';
 
+const failDraft = route =>
+  route.fulfill({ status: 502, json: { code: 'draft_failed', message: '' } });
 const loseNextReply = page =>
   page.route('**/ai/draft', route => route.fetch().then(() => route.abort()), {
     times: 1,
@@ -133,6 +135,28 @@ test('cancelling keeps the note and costs nothing extra', async ({
   await expect(app.button('2 of 3 drafts left')).toBeVisible();
 });
 
+test.describe('a request that the user leaves and comes back to', () => {
+  let call;
+  test.beforeEach(async ({ app, page }) => {
+    await page.route('**/ai/draft', route => (call = route));
+    await app.startNote();
+    await app.askForFirstDraft();
+    await app.toList();
+    await app.cards().click();
+    await expect(app.text('Drafting and checking')).toBeVisible();
+  });
+
+  test('can still be cancelled', async ({ app }) => {
+    await app.tap('Cancel');
+    await expect(app.button('Draft with AI')).toBeEnabled();
+  });
+
+  test('says so if it fails', async ({ app }) => {
+    await failDraft(call);
+    await expect(app.text('it wasn’t counted')).toBeVisible();
+  });
+});
+
 test('a note survives a restart, and so does its draft', async ({ app }) => {
   await app.startNote();
   await app.restart();
@@ -191,9 +215,7 @@ test('a failed draft offers a retry, and keeps the note', async ({
   app,
   page,
 }) => {
-  await page.route('**/ai/draft', route =>
-    route.fulfill({ status: 502, json: { code: 'draft_failed', message: '' } }),
-  );
+  await page.route('**/ai/draft', failDraft);
   await app.startNote();
   await app.askForFirstDraft();
   await expect(

@@ -2,7 +2,6 @@ import { forgetDraft, requestDraft } from '../../src/store/tickets/drafting';
 import { editTicket } from '../../src/store/tickets/editing';
 import { openTicket } from '../../src/store/tickets/loading';
 import { recordOn, writeDraft } from '../support/offlinePhone';
-import { until } from '../sync/support/helpers';
 import { faults, setUpSite } from '../sync/support/site';
 
 const site = setUpSite();
@@ -57,18 +56,10 @@ test('the edited note is drafted if the earlier request never arrived', async ()
   await expectDraft('four outlets', 1);
 });
 
-test('a request that is still on its way is cancelled by the next', async () => {
-  let release;
-  phone.intercept('POST /ai/draft', send =>
-    new Promise(resolve => (release = resolve)).then(send),
-  );
+test('a ticket has one request at a time', async () => {
   const first = phone.dispatch(requestDraft(id));
-  await until(() => release);
-  phone.stopIntercepting();
-
   phone.dispatch(editTicket(id, EDIT));
-  await expectDraft('four outlets', 1);
-  release();
-  expect(await first).toBe('cancelled');
+  expect(await phone.dispatch(requestDraft(id))).toBe('cancelled');
+  expect(await first).toBe('drafted');
   expect(await used()).toBe(1);
 });

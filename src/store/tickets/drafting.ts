@@ -1,5 +1,6 @@
 import { DRAFT_DEADLINE_MS, type Draft, type Usage } from '@sayslip/core';
 import type { GenericAbortSignal } from 'axios';
+import type { DraftOutcome } from '../../models/draftStatus';
 import {
   editedSinceRequest,
   type TicketRecord,
@@ -11,10 +12,7 @@ import { stageAccount } from '../account/staging';
 import { save } from '../saving';
 import type { Thunk, Tools } from '../types';
 import { editLocalWork } from './editing';
-
-export type DraftFailure = 'unreachable' | 'rateLimited' | 'failed' | 'noReply';
-export type DraftOutcome =
-  'drafted' | 'cancelled' | 'quotaSpent' | DraftFailure;
+import { draftStatusChanged } from './slice';
 
 /** Who would receive the note, and whether the user has agreed to that. Null if the server can't say. */
 export const lookUpConsent =
@@ -88,24 +86,15 @@ const fetchDraft =
     return draft;
   };
 
-export const cancelDraft =
-  (id: string): Thunk =>
-  (_dispatch, _getState, { draftCalls }) =>
-    draftCalls.get(id)?.abort();
-
-export const requestDraft =
-  (id: string): Thunk<Promise<DraftOutcome>> =>
-  async (dispatch, getState, { draftCalls }) => {
-    const record = getState().tickets.records[id];
-    if (!record) return 'cancelled';
-    // A call outlives its screen. Were two to run, the later draft would replace the earlier unseen.
-    dispatch(cancelDraft(id));
-    const call = new AbortController();
-    draftCalls.set(id, call);
-
+const tryDraft =
+  (
+    record: TicketRecord,
+    signal: GenericAbortSignal,
+  ): Thunk<Promise<DraftOutcome>> =>
+  async dispatch => {
     try {
-      const aiDraft = await dispatch(fetchDraft(record, call.signal));
-      await dispatch(editLocalWork(id, { aiDraft }));
+      const aiDraft = await dispatch(fetchDraft(record, signal));
+      await dispatch(editLocalWork(record.ticket.id, { aiDraft }));
       return 'drafted';
     } catch (error) {
       const refusal = refusalOf<Usage>(error);
@@ -118,11 +107,31 @@ export const requestDraft =
         );
         return 'quotaSpent';
       }
-      if (call.signal.aborted) return 'cancelled';
+      if (signal.aborted) return 'cancelled';
       if (refusal) return refusal.status === 429 ? 'rateLimited' : 'failed';
       return isUnreachable(error) ? 'unreachable' : 'noReply';
     }
   };
+
+export const requestDraft =
+  (id: string): Thunk<Promise<DraftOutcome>> =>
+  async (dispatch, getState, { draftCalls }) => {
+    const { records, draftStatuses } = getState().tickets;
+    const record = records[id];
+    // Were two to run, the later draft would replace the earlier unseen.
+    if (!record || draftStatuses[id] === 'drafting') return 'cancelled';
+    const call = new AbortController();
+    draftCalls.set(id, call);
+    dispatch(draftStatusChanged({ id, status: 'drafting' }));
+    const status = await dispatch(tryDraft(record, call.signal));
+    dispatch(draftStatusChanged({ id, status }));
+    return status;
+  };
+
+export const cancelDraft =
+  (id: string): Thunk =>
+  (_dispatch, _getState, { draftCalls }) =>
+    draftCalls.get(id)?.abort();
 
 /** For a draft that has been accepted or discarded: the next request is a new one. */
 export const forgetDraft = (id: string): Thunk<Promise<boolean>> =>

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Ticket } from '@sayslip/core';
+import type { DraftStatus } from '../../models/draftStatus';
 import type { TicketRecord } from '../../models/ticketRecord';
 import type { TicketSummary } from '../../models/ticketSummary';
 
@@ -9,6 +10,8 @@ interface TicketsState {
   olderSummaries: 'loading' | 'loaded' | 'failed';
   /** The tickets that have been opened. */
   records: Record<string, TicketRecord>;
+  /** How each ticket's latest request for an AI draft stands. A request outlives its screen. */
+  draftStatuses: Record<string, DraftStatus>;
 }
 
 interface Changes {
@@ -23,6 +26,7 @@ const initialState: TicketsState = {
   summaries: [],
   olderSummaries: 'loading',
   records: {},
+  draftStatuses: {},
 };
 
 function newestFirst(a: TicketSummary, b: TicketSummary): number {
@@ -79,6 +83,12 @@ export const ticketsSlice = createSlice({
     recordHeld(state, { payload }: PayloadAction<TicketRecord>) {
       state.records[payload.ticket.id] = payload;
     },
+    draftStatusChanged(
+      state,
+      { payload }: PayloadAction<{ id: string; status: DraftStatus }>,
+    ) {
+      state.draftStatuses[payload.id] = payload.status;
+    },
     olderSummariesChanged(
       state,
       { payload }: PayloadAction<TicketsState['olderSummaries']>,
@@ -88,5 +98,9 @@ export const ticketsSlice = createSlice({
   },
 });
 
-export const { ticketsChanged, recordHeld, olderSummariesChanged } =
-  ticketsSlice.actions;
+export const {
+  ticketsChanged,
+  recordHeld,
+  draftStatusChanged,
+  olderSummariesChanged,
+} = ticketsSlice.actions;
