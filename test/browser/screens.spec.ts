@@ -95,6 +95,10 @@ for (const [setup, [options, names]] of Object.entries(SETUPS)) {
       await look('review-warning', app.button('Accept anyway'));
       await app.tap('Edit');
       await look('review-editing', app.field('Scope'));
+      const topOf = async name => (await app.button(name).boundingBox()).y;
+      expect(await topOf('Done'), 'one row above the keyboard').toBe(
+        await topOf('Discard'),
+      );
       await app.tap('Discard');
       await app.answer('Discard draft');
       await app.tap('2 of 3 drafts left');
