@@ -1,43 +1,31 @@
-import type { Draft, DraftField } from '../drafts';
+import type { Draft } from '../drafts';
+import { withItsRate } from '../quantities/prices';
+import { spanOf } from '../quantities/tokens';
 import { checkLimits } from './boundaries/checkLimits';
-import { checkLegal } from './legal';
-import { namedPrices } from './lines/namedPrices';
-import { checkNoCharge } from './noCharge';
+import { checkWording } from './checkWording';
+import { distinct } from './lists';
+import { namedPrices } from './namedPrices';
 import { checkNumbers } from './numbers';
-import { readPassage, spokenFigures } from './passage';
-import type { DraftCheck, Finding } from './types';
-
-const FIELDS: DraftField[] = ['title', 'scope', 'reason', 'approvalWording'];
+import { readTogether } from './passage';
+import type { DraftCheck, Finding, Kept } from './types';
+import { verdictsInto } from './verdicts';
 
 /** Compares a draft with the note that it came from. A faithful draft has no findings. */
-export function checkDraft(note: string, draft: Draft): DraftCheck {
-  const said = readPassage(note);
-  const wrote = FIELDS.map(field =>
-    Object.assign(readPassage(draft[field]), { field }),
+export const checkDraft = (note: string, draft: Draft): DraftCheck => {
+  const [[noteWords, said, figures], [draftWords, wrote]] = readTogether(
+    note,
+    draft,
   );
-  const numbers = checkNumbers(said, wrote);
-  const limits = checkLimits(said, wrote);
+  const findings: Finding[] = [];
+  const kept: Kept[] = [];
+  const verdicts = verdictsInto(findings, kept);
+  checkNumbers(said, wrote, noteWords, draftWords, verdicts);
+  checkLimits(noteWords, draftWords, verdicts);
+  checkWording(noteWords, draftWords, verdicts);
   return {
-    findings: distinct([
-      ...numbers.findings,
-      ...limits.findings,
-      ...checkLegal(said, wrote),
-      ...checkNoCharge(said, wrote),
-    ]),
-    kept: [...numbers.kept, ...limits.kept].sort(
-      (a, b) => a.note.start - b.note.start,
-    ),
-    prices: namedPrices(said.tokens, spokenFigures(said)).map(
-      price => price.span,
-    ),
+    // The numbers of one size or range make one finding.
+    findings: distinct(findings, JSON.stringify),
+    kept: kept.sort((a, b) => a.note.start - b.note.start),
+    prices: namedPrices(figures).map(withItsRate).map(spanOf),
   };
-}
-
-/** The numbers of one size or range make one finding. */
-function distinct(findings: Finding[]): Finding[] {
-  const place = ({ kind, note, draft }: Finding): string =>
-    [kind, note?.start, draft?.field, draft?.start].join();
-  return [
-    ...new Map(findings.map(finding => [place(finding), finding])).values(),
-  ];
-}
+};

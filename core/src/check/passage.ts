@@ -1,48 +1,78 @@
-import type { DraftField } from '../drafts';
+import type { Draft, DraftField } from '../drafts';
 import { markRetractions } from '../quantities/corrections';
-import type { Figure, Reading, Readings } from '../quantities/figure';
+import { unsureIf, type Figure, type Readings } from '../quantities/figure';
+import { SOUNDALIKES } from '../quantities/numberWords';
+import { ahead } from '../quantities/phrases';
 import { scan } from '../quantities/scan';
-import { spanOf, tokenize, type Run, type Tokens } from '../quantities/tokens';
+import { tokenize } from '../quantities/tokenize';
+import type { Token } from '../quantities/tokens';
+import { flatMap } from './lists';
+import { keyOf, mentionsIn, type Mention } from './numbers/mentions';
 import { termOf } from './terms';
-import type { DraftSpan } from './types';
 
-/** A note, or one field of a draft, read once for all the checks. */
-export interface Passage {
-  tokens: Tokens;
-  /** One for each token. */
-  terms: string[];
-  stretches: Readings[];
-}
+/** A note, or the fields of a draft, read once for all the checks. */
+export type Passage = [tokens: Token[], mentions: Mention[], figures: Figure[]];
 
-export interface DraftPassage extends Passage {
-  field: DraftField;
-}
+const FIELDS: DraftField[] = ['title', 'scope', 'reason', 'approvalWording'];
 
-export function readPassage(text: string): Passage {
-  const tokens = tokenize(text);
-  return { tokens, terms: tokens.map(termOf), stretches: scan(tokens) };
-}
+/** Reads each text's ambiguous words in the light of the other. */
+export const readTogether = (
+  note: string,
+  draft: Draft,
+): [note: Passage, draft: Passage] => {
+  const said = tokenize(note);
+  const fields = FIELDS.map(field => tokenize(draft[field], field));
+  const stretches = flatMap(fields, scan);
+  const spoken = markRetractions(
+    choose(
+      scan(said),
+      flatMap(stretches, readings => readings[0]),
+    ),
+  );
+  // A draft is not dictated, so its "to" and "for" count only as copies of the note's.
+  const written = flatMap(choose(stretches, spoken), figure => {
+    const dictated = ahead(figure.from, SOUNDALIKES);
+    return dictated && figure.unsure ? [] : [unsureIf(dictated, figure)];
+  });
+  return [
+    passageOf(said, spoken),
+    passageOf(
+      flatMap(fields, tokens => tokens),
+      written,
+    ),
+  ];
+};
 
-type Chooser = (readings: Readings) => Reading;
+const passageOf = (tokens: Token[], figures: Figure[]): Passage => {
+  for (const token of tokens) token.term = termOf(token);
+  return [tokens, mentionsIn(figures), figures];
+};
 
-export function figuresOf({ stretches }: Passage, choose?: Chooser): Figure[] {
-  const figures: Figure[] = [];
-  for (const readings of stretches)
-    figures.push(...(choose?.(readings) ?? readings[0]));
-  return figures;
-}
+/** Picks, from the ways to read each stretch, the first that the other text bears out. */
+const choose = (stretches: Readings[], others: Figure[]): Figure[] => {
+  const known = new Set<number>();
+  for (const figure of others) {
+    if (figure.unsure || figure.kind === 'weekday') continue;
+    for (const part of figure.parts)
+      known.add(keyOf(part.value)).add(keyOf(part.value, isWhen(figure)));
+  }
+  // A less likely reading as a time or a date needs a time or a date to bear it out.
+  return flatMap(
+    stretches,
+    readings =>
+      (readings[1] &&
+        readings.find((reading, index) =>
+          reading.every(
+            figure =>
+              figure.unsure ||
+              figure.parts.every(part =>
+                known.has(keyOf(part.value, index && isWhen(figure))),
+              ),
+          ),
+        )) ??
+      readings[0],
+  );
+};
 
-/** The figures of a spoken passage, with what the speaker took back marked. */
-export const spokenFigures = (passage: Passage, choose?: Chooser): Figure[] =>
-  markRetractions(passage.tokens, figuresOf(passage, choose));
-
-export const termsIn = ({ terms }: Passage, { from, to }: Run): string[] =>
-  terms.slice(from, to).filter(Boolean);
-
-export function draftSpan(
-  { tokens, field }: DraftPassage,
-  run: Run,
-): DraftSpan {
-  const { start, end } = spanOf(tokens, run);
-  return { field, start, end };
-}
+const isWhen = ({ kind }: Figure): boolean =>
+  kind === 'time' || kind === 'date';

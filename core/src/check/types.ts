@@ -43,8 +43,6 @@ export interface DraftCheck {
   prices: Span[];
 }
 
-export type Verdicts = Pick<DraftCheck, 'findings' | 'kept'>;
-
 /** A line that the note's own words suggest. None carries a rate or a price. */
 export type LineSuggestion =
   | {

@@ -1,126 +1,87 @@
+import { joined, lookUp, partOf, type Part, type Reader } from './figure';
 import { DENOMINATORS, SCALES, SMALL, TENS } from './numberWords';
-import { hasAt, textAt, type Tokens } from './tokens';
-
-export interface Cardinal {
-  value: number;
-  to: number;
-}
+import { ahead, skip } from './phrases';
+import type { Token } from './tokens';
 
 /** "1,200", "7,5", "a hundred and twenty", "twenty two hundred", "two point five". */
-export function readCardinal(tokens: Tokens, at: number): Cardinal | null {
-  const head = readHundreds(tokens, at);
-  if (!head) return null;
-  const scale = SCALES.get(textAt(tokens, head.to));
-  if (!scale) return head;
-  const scaled = { value: head.value * scale, to: head.to + 1 };
-  return withRest(
-    scaled,
-    readHundreds(tokens, afterAnd(tokens, scaled.to)),
-    tokens,
-  );
-}
+export const readCardinal: Reader = from => {
+  const head = readHundreds(from);
+  const scale = head && lookUp(head.to, SCALES);
+  return scale ? scaled(head, scale, readHundreds) : head;
+};
 
-function readHundreds(tokens: Tokens, at: number): Cardinal | null {
-  const head = readMultiplier(tokens, at);
-  if (!head) return null;
-  if (
-    textAt(tokens, head.to) !== 'hundred' ||
-    (tokens[at]?.kind === 'digits' && leansRight(tokens, head.to))
-  )
-    return withDecimals(head, tokens);
-  const hundreds = { value: head.value * 100, to: head.to + 1 };
-  const rest = readPlain(tokens, afterAnd(tokens, hundreds.to));
-  return withDecimals(
-    withRest(hundreds, rest && rest.value < 100 ? rest : null, tokens),
-    tokens,
-  );
-}
+// The number that goes unsaid in "point five" and "a hundred".
+const UNSAID = {
+  0: '!that|this|one|some [] point',
+  1: '[a?] hundred|thousand|million|dozen',
+};
 
-function readMultiplier(tokens: Tokens, at: number): Cardinal | null {
-  const word = textAt(tokens, at);
-  if (isScale(word)) return { value: 1, to: at };
-  if (word === 'a' && isScale(textAt(tokens, at + 1)))
-    return { value: 1, to: at + 1 };
-  const bareDecimal =
-    word === 'point' &&
-    !hasAt(tokens, at - 1, 'that this one some') &&
-    (isOh(tokens, at + 1) || readBelowHundred(tokens, at + 1));
-  return bareDecimal ? { value: 0, to: at } : readPlain(tokens, at);
-}
+const readHundreds: Reader = from => {
+  const head = readPlain(from) ?? lookUp(from, UNSAID);
+  const number =
+    head &&
+    withDecimals(
+      head.to.text === 'hundred' &&
+        !(from.kind === 'digits' && leansRight(head.to))
+        ? scaled(head, partOf(100, head.to), readPlain)
+        : head,
+    );
+  if (number?.value || number?.to !== from) return number;
+};
 
-function readPlain(tokens: Tokens, at: number): Cardinal | null {
-  const token = tokens[at];
-  return token?.kind === 'digits'
-    ? { value: digitsValue(token.text), to: at + 1 }
-    : readBelowHundred(tokens, at);
-}
+export const readPlain: Reader = from =>
+  from.kind === 'digits'
+    ? partOf(+from.text || digitsValue(from.text), from)
+    : readBelowHundred(from);
 
-export function readBelowHundred(tokens: Tokens, at: number): Cardinal | null {
-  const small = SMALL.get(textAt(tokens, at));
-  if (small !== undefined) return { value: small, to: at + 1 };
-  const tens = TENS.get(textAt(tokens, at));
-  if (!tens) return null;
-  const ones = SMALL.get(textAt(tokens, at + 1));
-  return ones && ones < 10 && !leansRight(tokens, at + 1)
-    ? { value: tens + ones, to: at + 2 }
-    : { value: tens, to: at + 1 };
-}
+export const readBelowHundred: Reader = from => {
+  if (!from.numeric || from.kind === 'digits') return;
+  const tens = lookUp(from, TENS);
+  const ones = lookUp(tens?.to ?? from, SMALL);
+  return tens && ones?.value && ones.value < 10 && !leansRight(tens.to)
+    ? joined(tens, ones, tens.value + ones.value)
+    : (tens ?? ones);
+};
+
+const readDigits: Reader = from =>
+  ahead(from, 'oh|o') ? partOf(0, from) : readBelowHundred(from);
 
 /** In "twenty four-inch lights" the hyphen gives "four" to "inch". */
-export const leansRight = (tokens: Tokens, at: number): boolean =>
-  tokens[at]?.gap === 'space' &&
-  tokens[at + 1]?.gap === 'hyphen' &&
-  !SMALL.has(textAt(tokens, at + 1));
+export const leansRight = ({ gap, next }: Token): boolean =>
+  gap === ' ' && next.gap === '-' && !ahead(next, SMALL);
 
-const withRest = (
-  head: Cardinal,
-  rest: Cardinal | null,
-  tokens: Tokens,
-): Cardinal =>
-  rest &&
-  rest.value > 0 &&
-  rest.value < head.value &&
-  textAt(tokens, rest.to) !== 'hundred' &&
-  (SCALES.get(textAt(tokens, rest.to)) ?? Infinity) > head.value &&
-  !DENOMINATORS.has(textAt(tokens, rest.to))
-    ? { value: head.value + rest.value, to: rest.to }
-    : head;
+export const afterAnd = (token: Token): Token => skip(token, 'and|&|n');
 
-function withDecimals(whole: Cardinal, tokens: Tokens): Cardinal {
-  if (textAt(tokens, whole.to) !== 'point') return whole;
-  let decimals = '';
-  let to = whole.to + 1;
-  while (decimals.length < 3) {
-    const digit = isOh(tokens, to)
-      ? { value: 0, to: to + 1 }
-      : readBelowHundred(tokens, to);
-    if (!digit) break;
-    decimals += digit.value;
-    to = digit.to;
+const scaled = (head: Part, scale: Part, readRest: Reader): Part => {
+  const value = head.value * scale.value;
+  const rest = readRest(afterAnd(scale.to));
+  return rest?.value &&
+    rest.value < scale.value &&
+    !ahead(rest.to, 'hundred|dozen') &&
+    !ahead(rest.to, DENOMINATORS) &&
+    !(scale.value > 100 && ahead(rest.to, SCALES))
+    ? joined(head, rest, value + rest.value)
+    : joined(head, scale, value);
+};
+
+const withDecimals = (whole: Part): Part => {
+  let number = whole;
+  let decimals = '.';
+  for (
+    let digits = whole.to.text === 'point' && readDigits(whole.to.next);
+    digits && decimals.length < 4;
+    digits = readDigits(digits.to)
+  ) {
+    decimals += digits.value;
+    number = joined(whole, digits, whole.value + +decimals);
   }
-  return decimals
-    ? { value: whole.value + Number(`0.${decimals}`), to }
-    : whole;
-}
+  return number;
+};
 
-export const isOh = (tokens: Tokens, at: number): boolean =>
-  textAt(tokens, at) === 'oh' || textAt(tokens, at) === 'o';
-
-const isScale = (word: string): boolean =>
-  word === 'hundred' || SCALES.has(word);
-
-export const afterAnd = (tokens: Tokens, at: number): number =>
-  hasAt(tokens, at, 'and & n') ? at + 1 : at;
-
-function digitsValue(text: string): number {
-  const plain = Number(text);
-  if (!Number.isNaN(plain)) return plain;
-  const [top, bottom] = text.normalize('NFKD').split('⁄');
-  if (bottom) return Number(top) / Number(bottom);
-  const decimalComma = /,\d\d?$/.test(text);
-  return Number(
-    decimalComma
-      ? text.replace(/\./g, '').replace(',', '.')
-      : text.replace(/[^\d.]/g, ''),
-  );
-}
+const digitsValue = (text: string): number => {
+  const [top = '', bottom = 1] = text.normalize('NFKD').split('⁄');
+  const plain = /,\d\d?$/.test(top)
+    ? top.replace(/\./g, '').replace(',', '.')
+    : top.replace(/[, ]/g, '');
+  return +plain / +bottom;
+};

@@ -1,8 +1,9 @@
 import { markRetractions } from './corrections';
-import type { QuantityKind } from './figure';
-import { evidentPrice } from './prices';
+import type { Figure, QuantityKind } from './figure';
+import { isEvidentPrice, withItsRate } from './prices';
 import { scan } from './scan';
-import { spanOf, tokenize } from './tokens';
+import { tokenize } from './tokenize';
+import { runOf, spanOf, type Token } from './tokens';
 
 export interface Quantity {
   kind: QuantityKind;
@@ -16,25 +17,24 @@ export interface Quantity {
   end: number;
 }
 
-export function readQuantities(text: string): Quantity[] {
-  const tokens = tokenize(text);
-  const likeliest = scan(tokens).flatMap(readings => readings[0]);
-  return markRetractions(tokens, likeliest)
-    .filter(figure => !figure.tentative && figure.kind !== 'weekday')
+/** A text's sure figures in their likeliest reading. */
+export const figuresIn = (tokens: Token[]): Figure[] =>
+  markRetractions(scan(tokens).flatMap(readings => readings[0])).filter(
+    figure => !figure.unsure,
+  );
+
+export const readQuantities = (text: string): Quantity[] =>
+  figuresIn(tokenize(text))
+    .filter(figure => figure.kind !== 'weekday')
     .map((figure, index, all) => {
-      const price = evidentPrice(tokens, figure);
+      const price = isEvidentPrice(figure);
+      const { from, to } = price ? withItsRate(figure) : figure;
+      const next = all[index + 1]?.from ?? to;
       return {
         kind: price ? 'price' : figure.kind,
         values: figure.parts.map(part => part.value),
-        unit: price ? null : (figure.parts.at(-1)?.unit ?? null),
-        retracted: figure.retracted === true,
-        ...spanOf(tokens, {
-          from: figure.from,
-          to: Math.min(
-            price?.to ?? figure.to,
-            all[index + 1]?.from ?? Infinity,
-          ),
-        }),
+        unit: (!price && figure.unit) || null,
+        retracted: figure.retracted,
+        ...spanOf(runOf(from, next.at < to.at ? next : to)),
       };
     });
-}

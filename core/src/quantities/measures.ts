@@ -1,116 +1,76 @@
-import { afterAnd, type Cardinal } from './cardinals';
-import type { Part } from './figure';
-import { readAddedFraction } from './fractions';
+import { isWhole, joined, partOf, type Part, type Reader } from './figure';
+import { readAndFraction } from './fractions';
 import { readNumber, skipOfA } from './numbers';
-import { phraseList } from './phrases';
-import { hasAt, textAt, type Tokens } from './tokens';
-import { dimensionOf, readUnit, readUnitName, UNIT_OPENERS } from './units';
-import { isContentWord, isPlural } from './wordClasses';
-import { wordSet } from './wordSet';
+import { ahead, around, behind, skip } from './phrases';
+import { measures, readUnit, readUnitName } from './units';
 
-const SUBUNITS = new Map([
-  ['ft', { unit: 'in', per: 12 }],
-  ['hr', { unit: 'min', per: 60 }],
-  ['lb', { unit: 'oz', per: 16 }],
-]);
-const ONE = phraseList(`
-  a|an|another|extra|xtra|addl|additional, a|an|another|the extra|additional|further|added,
-  a|an|another full|whole|good|solid|entire, full`);
-const ROUGHLY = phraseList('or so|two|less, tops|max|ish|extra|more');
-const SAID_WITHOUT_ONE = wordSet(
-  'hour hr day week month year inch foot yard metre mile gallon quart litre liter tonne pound acre',
-);
+const SUBUNITS: Record<string, [unit: string, per: number]> = {
+  ft: ['in', 12],
+  hr: ['min', 60],
+  lb: ['oz', 16],
+};
+export const ONE = `
+a|an|another|extra|xtra|addl|additional|full
+a|an|another|the extra|additional|further|added
+a|an|another full|whole|good|solid|entire`;
+const ROUGHLY_ONE = `
+!the|per|that|this|next|same|each _ or so|two|less
+!the|per|that|this|next|same|each _ tops|max|ish|extra|more`;
+const SAID_WITHOUT_ONE =
+  'hour|hr|day|week|month|year|inch|foot|yard|metre|mile|gallon|quart|litre|liter|tonne|pound|acre';
 
 /** A number with its unit, if it has one: "six inches", "6' 8"", "two hours and a half". */
-export function measure(tokens: Tokens, from: number, number: Cardinal): Part {
-  const takesOf =
-    number.value < 1 || textAt(tokens, number.to - 1) === 'couple';
-  const read =
-    readUnit(tokens, number.to) ??
-    (takesOf ? readUnitName(tokens, skipOfA(tokens, number.to)) : null);
-  const part = {
-    value: number.value,
-    unit: read?.unit ?? null,
-    from,
-    to: read?.to ?? number.to,
-  };
-  return read ? withRemainder(tokens, part) : part;
-}
+export const measure = (number: Part): Part => {
+  const { value, from, to } = number;
+  const unit =
+    readUnit(to) ??
+    ((value < 1 || behind(to, 'couple')) && readUnitName(skipOfA(to)));
+  return unit ? withRemainder(partOf(value, from, unit.to, unit.tag)) : number;
+};
 
 /** One of a unit, with no number said: "an hour", "extra day", "inch and a half". */
-export function readLoneUnit(tokens: Tokens, from: number): Part | null {
-  const at = ONE.at(tokens, from)?.to ?? from;
-  if (textAt(tokens, at) === 'fortnight')
-    return { value: 2, unit: 'week', from, to: at + 1 };
-  const read = readUnitName(tokens, at);
-  if (!read || isPlural(textAt(tokens, read.to - 1))) return null;
-  const part = withFraction(tokens, {
-    value: 1,
-    unit: read.unit,
-    from,
-    to: read.to,
-  });
-  if (part.value > 1) return part;
-  const withMinutes = part.unit === 'hr' && withRemainder(tokens, part);
-  if (
-    withMinutes &&
-    withMinutes.value > 1 &&
-    textAt(tokens, from - 1) !== 'per'
-  )
-    return withMinutes;
+export const readLoneUnit: Reader = from => {
+  const name = skip(from, ONE);
+  if (name.text === 'fortnight') return partOf(2, from, name.next, 'week');
+  const unit = readUnitName(name);
+  if (!unit || behind(unit.to, 'PLURAL')) return;
+  const part = withRemainder(partOf(1, from, unit.to, unit.tag));
   const counted =
-    (at > from ||
-      (ROUGHLY.at(tokens, read.to) !== null &&
-        !hasAt(tokens, from - 1, 'the per that this next same each'))) &&
-    SAID_WITHOUT_ONE.has(textAt(tokens, read.to - 1));
-  return counted ? withRemainder(tokens, part) : null;
-}
+    (name !== from || around(unit, ROUGHLY_ONE)) &&
+    behind(unit.to, SAID_WITHOUT_ONE);
+  const runsOn = part.pieces
+    ? part.unit === 'hr' && !behind(from, 'per')
+    : part.value > 1;
+  if (counted || runsOn) return part;
+};
 
-function withFraction(tokens: Tokens, part: Part): Part {
-  const said =
-    afterAnd(tokens, part.to) > part.to && Number.isInteger(part.value);
-  const added = said && readAddedFraction(tokens, part.to);
-  if (!added || dimensionOf(part.unit) === 'rating') return part;
+const withRemainder = (whole: Part): Part => {
+  const { value, unit, to } = whole;
+  if (!isWhole(whole) || measures(unit, 'rating')) return whole;
+  const added = readAndFraction(to);
   // In "ten feet and a half inch valve" the half has a unit of its own.
-  return readUnit(tokens, added.to)
-    ? part
-    : { ...part, value: part.value + added.value, to: added.to };
-}
+  if (added && !readUnit(added.to))
+    return joined(whole, added, value + added.value);
 
-function withRemainder(tokens: Tokens, whole: Part): Part {
-  const part = withFraction(tokens, whole);
-  const smaller = SUBUNITS.get(part.unit ?? '');
-  if (!smaller || !Number.isInteger(part.value)) return part;
-  const hyphen =
-    textAt(tokens, part.to) === '-' && tokens[part.to]?.gap === 'none';
-  const at = hyphen ? part.to + 1 : afterAnd(tokens, part.to);
-  const rest = readNumber(tokens, at);
-  if (!rest || (rest.value > 0 && rest.value < 1) || rest.value >= smaller.per)
-    return part;
-  const unit = readUnit(tokens, rest.to);
-  const to = unit?.to ?? rest.to;
+  const [smaller, per = 0] = SUBUNITS[unit] ?? [];
+  const rest = smaller && readNumber(skip(to, '^-, and|&|n'));
+  if (!rest || (rest.value && rest.value < 1) || rest.value >= per)
+    return whole;
+  const named = readUnit(rest.to);
+  const tail = partOf(rest.value, rest.from, (named ?? rest).to, smaller);
+  const belongs = named
+    ? named.tag === smaller || around(rest, 'h _ m')
+    : around(rest, "foot|'|h|hour _ !/|x|by");
   // "40 ft 2 inch pipe" is a length and a size, and "six foot eight door" one height.
   const namesProduct =
-    part.unit === 'ft' &&
-    part.value > 9 &&
-    isContentWord(tokens, to) &&
-    !hasAt(tokens, to, 'long wide high tall deep');
-  const understood =
-    at === part.to &&
-    hasAt(tokens, at - 1, "foot ' h hour") &&
-    !hasAt(tokens, to, '/ x by');
-  const belongs = unit
-    ? unit.unit === smaller.unit ||
-      (unit.unit === 'm' && textAt(tokens, at - 1) === 'h')
-    : understood;
+    unit === 'ft' &&
+    value > 9 &&
+    ahead(tail.to, 'WORD') &&
+    !ahead(tail.to, 'long|wide|high|tall|deep');
   return belongs && !namesProduct
     ? {
-        ...part,
-        value: part.value + rest.value / smaller.per,
-        to,
-        pieces: [part, { value: rest.value, unit: smaller.unit, from: at, to }],
+        ...joined(whole, tail, value + rest.value / per),
+        pieces: [whole, tail],
       }
-    : part;
-}
-
-export const LONE_UNIT_OPENERS = [...ONE.openers, ...UNIT_OPENERS, 'fortnight'];
+    : whole;
+};

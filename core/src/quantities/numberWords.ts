@@ -1,73 +1,50 @@
-import { numbered, wordList } from './wordSet';
+import { openers } from './phrases';
+import { numbered } from './words';
 
-export const SMALL = new Map(
-  numbered(
-    `zero|nought|naught one two+ three+ four+ five+ six+
-     seven+ eight+ nine ten+ eleven twelve+ thirteen fourteen+
-     fifteen+ sixteen+ seventeen eighteen nineteen`,
-    0,
-  ),
+export const SMALL = numbered(
+  `zero|nought|naught one two+ three+ four+ five+ six+ seven+ eight+ nine ten+
+eleven twelve+ thirteen fourteen+ fifteen+ sixteen+ seventeen eighteen nineteen`,
+  0,
 );
 
-export const TENS = new Map(
-  numbered(
-    `twenty|twenties thirty|thirties forty|fourty|forties fifty|fifties sixty|sixties
-     seventy|seventies eighty|eighties ninety|nineties`,
-    20,
-    10,
-  ),
+export const TENS = numbered(
+  `twenty|twenties thirty|thirties forty|fourty|forties fifty|fifties sixty|sixties
+seventy|seventies eighty|eighties ninety|nineties`,
+  20,
+  10,
 );
 
-export const SCALES = new Map([
-  ['thousand', 1e3],
-  ['million', 1e6],
-]);
+export const SCALES = { 1e3: 'thousand', 1e6: 'million' };
 
-export const ORDINALS = new Map([
-  ...numbered(
-    `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
-     thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`,
-    1,
-  ),
+export const MULTIPLIERS = { ...SCALES, 100: 'hundred', 12: 'dozen+|doz|dz' };
+
+export const ORDINALS = {
+  ...numbered(`first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`),
   ...numbered(
     'twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth',
     20,
     10,
   ),
-]);
+};
 
-export const DENOMINATORS = new Map([
+export const DENOMINATORS = {
   ...numbered(
-    `half|halves third+ quarter+|fourth+ fifth+ sixth+
-     seventh+ eighth+|eights ninth+ tenth+`,
+    'half|halves third+ quarter+|fourth+ fifth+ sixth+ seventh+ eighth+|eights ninth+ tenth+',
     2,
   ),
-  ...numbered('sixteenth+', 16),
-]);
+  16: 'sixteenth+',
+  32: 'thirty seconds',
+};
 
 /** What dictation writes in place of a number. */
-export const SOUNDALIKES = new Map([
-  ['won', 1],
-  ['to', 2],
-  ['too', 2],
-  ['for', 4],
-  ['fore', 4],
-  ['ate', 8],
-]);
+export const SOUNDALIKES = { 1: 'won', 2: 'to|too', 4: 'for|fore', 8: 'ate' };
 
-/** Words that can stand for a number without being one. */
-export const IMPLIED_NUMBERS = new Map(
-  numbered(
-    'single|once|ones both|double|doubled|dual|twin|twice|either triple|treble|trio quad',
-    1,
-  ),
+export const NUMBER_WORDS = openers(
+  SMALL,
+  TENS,
+  MULTIPLIERS,
+  ORDINALS,
+  DENOMINATORS,
+  'point|couple|pair|noon|midday|midnight|fiver|tenner|grand|buck|dollar',
 );
-
-export const NUMBER_WORDS = new Set([
-  ...[SMALL, TENS, SCALES, ORDINALS, DENOMINATORS].flatMap(table => [
-    ...table.keys(),
-  ]),
-  ...wordList(
-    'hundred point dozen couple pair noon midday midnight fiver tenner grand buck dollar',
-  ),
-]);

@@ -1,132 +1,93 @@
-import { textAt, type Run, type Tokens } from './tokens';
-import { wordSet } from './wordSet';
+import { compile, type Index, type Phrases, type Slot } from './notation';
+import { lengthOf, type Run, type Token } from './tokens';
 
-export interface PhraseMatch<Tag> extends Run {
+export interface Match<Tag = string> extends Run {
   tag: Tag;
 }
 
-export interface Phrases<Tag> {
-  /** The words that a phrase may start with. */
-  openers: string[];
-  /** The longest phrase that starts at this token. */
-  at(tokens: Tokens, from: number): PhraseMatch<Tag> | null;
-  /** The longest phrase that ends just before this token. */
-  before(tokens: Tokens, to: number): PhraseMatch<Tag> | null;
-}
+const fits = (slot: Slot, token: Token): boolean => {
+  let found = slot.words.has(token.text);
+  for (const test of slot.tests) found ||= test(token);
+  return found === !slot.not && !(slot.attached && token.gap === ' ');
+};
 
-interface Slot {
-  /** Null for any word. */
-  words: ReadonlySet<string> | null;
-  optional: boolean;
-}
-
-interface Pattern<Tag> {
-  tag: Tag;
-  slots: Slot[];
-}
-
-/**
- * A vocabulary table. Each tag lists its phrases with commas between them.
- * In a phrase, "a|b" is either word, "a?" is optional and "*" is any word.
- * The first and last words of a phrase are never optional or "*".
- */
-export function phraseTable<Tag extends string>(
-  table: Record<Tag, string>,
-): Phrases<Tag> {
-  const patterns = (Object.keys(table) as Tag[]).flatMap(tag =>
-    table[tag]
-      .split(',')
-      .map(phrase => ({ tag, slots: phrase.trim().split(/\s+/).map(toSlot) })),
+/** The token beyond those that a row of slots takes, if they fit. */
+const take = (
+  slot: Slot | undefined,
+  token: Token,
+  forward?: boolean,
+  taken = 0,
+): Token | false => {
+  if (!slot) return token;
+  const { rest, most } = slot;
+  const beyond = forward ? token.next : token.prev;
+  if (!most) return fits(slot, token) && take(rest, beyond, forward);
+  return (
+    (taken < most &&
+      fits(slot, token) &&
+      take(slot, beyond, forward, taken + 1)) ||
+    take(rest, token, forward)
   );
-  const forward = byFirstWord(patterns);
-  const backward = byFirstWord(
-    patterns.map(({ tag, slots }) => ({ tag, slots: [...slots].reverse() })),
-  );
-  return {
-    openers: [...forward.keys()],
-    at(tokens, from) {
-      const found = longest(forward, tokens, from, 1);
-      return found && { tag: found.tag, from, to: from + found.length };
-    },
-    before(tokens, to) {
-      const found = longest(backward, tokens, to - 1, -1);
-      return found && { tag: found.tag, from: to - found.length, to };
-    },
+};
+
+const matcher = (forward: boolean) => {
+  const compiled = new Map<Phrases, Index>();
+  return <Tag extends string>(
+    token: Token,
+    phrases: Phrases<Tag>,
+    start = token,
+  ): Match<Tag> | undefined => {
+    const first = forward ? token : token.prev;
+    let index = compiled.get(phrases);
+    let best;
+    if (!index) compiled.set(phrases, (index = compile(phrases, forward)));
+    for (const phrase of index.byWord.get(first.text) ?? index.open) {
+      const end = take(phrase.body, first, forward);
+      if (
+        end &&
+        take(phrase.trail, end, true) &&
+        take(phrase.lead, start.prev)
+      ) {
+        const match = {
+          from: forward ? token : end.next,
+          to: forward ? end : token,
+          tag: phrase.tag as Tag,
+        };
+        if (!best || lengthOf(match) > lengthOf(best)) best = match;
+      }
+    }
+    return best;
   };
-}
+};
 
-export const phraseList = (phrases: string): Phrases<'phrase'> =>
-  phraseTable({ phrase: phrases });
+/** The longest of the phrases that starts at a token. */
+export const ahead = matcher(true);
 
-/** Every phrase of the table in the text, left to right, without overlaps. */
-export function findPhrases<Tag>(
-  table: Phrases<Tag>,
-  tokens: Tokens,
-): PhraseMatch<Tag>[] {
-  const found: PhraseMatch<Tag>[] = [];
-  for (let at = 0; at < tokens.length;) {
-    const match = table.at(tokens, at);
+/** The longest of the phrases that ends just before a token. */
+export const behind = matcher(false);
+
+/** Whether a phrase fits with the run in the place of its "_". */
+export const around = (run: Run, phrases: string): Match | undefined =>
+  ahead(run.to, phrases, run.from);
+
+/** Steps over a phrase, if it is there. */
+export const skip = (token: Token, phrases: string): Token =>
+  ahead(token, phrases)?.to ?? token;
+
+/** Every match in the text, left to right, without overlaps. */
+export const findPhrases = <Tag extends string>(
+  tokens: Token[],
+  phrases: Phrases<Tag>,
+): Match<Tag>[] => {
+  const found = [];
+  for (let at = 0, token; (token = tokens[at]);) {
+    const match = ahead(token, phrases);
     if (match) found.push(match);
-    at = match?.to ?? at + 1;
+    at += match ? lengthOf(match) : 1;
   }
   return found;
-}
+};
 
-function toSlot(written: string): Slot {
-  const optional = written.endsWith('?');
-  return {
-    words: written.startsWith('*')
-      ? null
-      : wordSet(optional ? written.slice(0, -1) : written),
-    optional,
-  };
-}
-
-function byFirstWord<Tag>(
-  patterns: Pattern<Tag>[],
-): Map<string, Pattern<Tag>[]> {
-  const index = new Map<string, Pattern<Tag>[]>();
-  for (const pattern of patterns) {
-    for (const word of pattern.slots[0]?.words ?? []) {
-      index.set(word, [...(index.get(word) ?? []), pattern]);
-    }
-  }
-  return index;
-}
-
-function longest<Tag>(
-  index: Map<string, Pattern<Tag>[]>,
-  tokens: Tokens,
-  origin: number,
-  step: 1 | -1,
-): { tag: Tag; length: number } | null {
-  const candidates = index.get(textAt(tokens, origin));
-  if (!candidates) return null;
-  let best = null;
-  for (const { tag, slots } of candidates) {
-    const length = matchedLength(slots, 1, tokens, origin + step, step) + 1;
-    if (length > (best?.length ?? 0)) best = { tag, length };
-  }
-  return best;
-}
-
-/** How many tokens the slots from `index` on take, or -Infinity if they don't fit. */
-function matchedLength(
-  slots: Slot[],
-  index: number,
-  tokens: Tokens,
-  at: number,
-  step: number,
-): number {
-  const slot = slots[index];
-  if (!slot) return 0;
-  const text = textAt(tokens, at);
-  const fits =
-    slot.words?.has(text) ?? (text !== '' && tokens[at]?.kind !== 'mark');
-  const taken = fits
-    ? 1 + matchedLength(slots, index + 1, tokens, at + step, step)
-    : -Infinity;
-  return taken < 0 && slot.optional
-    ? matchedLength(slots, index + 1, tokens, at, step)
-    : taken;
-}
+/** The words that the phrases start with. */
+export const openers = (...tables: Phrases[]): Set<string> =>
+  new Set(tables.flatMap(table => [...compile(table, true).byWord.keys()]));

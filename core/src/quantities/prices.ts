@@ -1,267 +1,179 @@
+import { FAINT, LIKELY, PLAIN, POSSIBLE, type Certainty } from './certainty';
 import { answersAMeasure } from './contrasts';
-import { MONEY } from './currency';
-import type { Figure } from './figure';
-import { readHalves, readNumber } from './numbers';
+import { isWhole, type Figure } from './figure';
+import { readNumber, readPieces } from './numbers';
+import { ahead, around, behind, type Match } from './phrases';
 import {
   AFTER_A_PRICE,
   BEFORE_A_PRICE,
+  HEDGES,
   LINKS,
+  MEASURED,
   NEVER_BEFORE_A_PRICE,
-  type Certainty,
 } from './priceWords';
 import { thingOf } from './things';
-import { hasAt, textAt, type Tokens } from './tokens';
-import { dimensionOf, readUnitName } from './units';
-import {
-  endsClause,
-  endsSentence,
-  isContentWord,
-  isPlace,
-  isPlural,
-} from './wordClasses';
-import { isOneOf, wordSet } from './wordSet';
+import { lengthOf, runOf, type Run, type Token } from './tokens';
+import { measures, readUnitName } from './units';
+import { isPlural } from './wordClasses';
+import { isOneOf } from './words';
 
-export interface PriceSense {
-  certainty: Certainty;
-  /** The token after the price, with its "an hour". */
-  to: number;
-}
-
-interface Rate {
-  to: number;
-  /** Null for a rate by the thing, as in "40 a door". */
-  unit: string | null;
-}
-
-const PER = wordSet('a an per /');
-const HEDGES = wordSet('about around roughly like maybe probably so say');
-export const MEASURED = wordSet(
-  'pressure temp temperature voltage reading humidity moisture static height width opening water span pitch',
-);
-const IS_A_SUBJECT = wordSet('is has needs was wants');
+const RATES = { hr: 'hourly|ph', '': 'more|extra? a|an|per|/ WORD' };
+const A_READING = MEASURED + ' *?';
 const FARTHEST_CUE = 5;
-const SMALLEST = { price: 5, spokenPrice: 10, unaidedRate: 15, unaidedSum: 40 };
+const SMALLEST_PRICE = 5;
+const SMALLEST_SPOKEN_PRICE = 10;
+const SMALLEST_UNAIDED_RATE = 15;
+const SMALLEST_UNAIDED_SUM = 40;
 
-/** Whether a figure is money, going by the words around it. */
-export function priceSense(tokens: Tokens, figure: Figure): PriceSense | null {
-  if (figure.tentative || !isOneOf(figure.kind, 'amount range price'))
-    return null;
-  const unit = figure.parts.at(-1)?.unit;
-  if (unit && unit !== MONEY && unit !== '%' && !isPounds(tokens, figure))
-    return null;
-  const rate = readRate(tokens, figure.to);
-  const certainty = certaintyOf(tokens, figure, rate);
+/**
+ * Whether a figure is money, going by the words around it.
+ * `PLAIN` can only be money. `LIKELY` is how people name a price aloud.
+ * `POSSIBLE` is a price unless the draft shows it to be something else.
+ * `FAINT` is the same for a large number with nothing around it to go by.
+ */
+export const priceSense = (figure: Figure): Certainty => {
+  const { kind, unit, slip, from } = figure;
+  if (kind === 'price') return PLAIN;
+  if (
+    figure.unsure ||
+    !isOneOf(kind, 'amount range') ||
+    (unit && unit !== '%' && !behind(figure.to, 'pound+'))
+  )
+    return 0;
+  const before = cueBefore(from);
+  const after = +(ahead(figure.to, AFTER_A_PRICE)?.tag ?? 0);
+  if (unit === '%') {
+    if (Math.max(before, after) === PLAIN) return PLAIN;
+    return around(figure, 'off|down|upfront, plus _') ? LIKELY : 0;
+  }
+  const per = rateAfter(figure)?.tag;
+  const certainty = per
+    ? rateCertainty(figure, before, per)
+    : sumCertainty(figure, before, after);
   // A correction is the same sort of thing as what it corrects.
-  const inherited =
-    figure.corrects &&
-    !isOneOf(certainty, 'plain likely') &&
-    !countsThings(tokens, figure)
-      ? priceSense(tokens, figure.corrects)?.certainty
-      : certainty;
-  return inherited ? { certainty: inherited, to: rate?.to ?? figure.to } : null;
-}
+  return slip && certainty < LIKELY && !countsGoods(figure)
+    ? priceSense(slip)
+    : certainty;
+};
 
-/** The price sense to go by with no draft to confirm it. A bare number then has to be set apart. */
-export function evidentPrice(
-  tokens: Tokens,
+/** Whether to take a figure for money with no draft to confirm it. A bare number then has to be set apart. */
+export const isEvidentPrice = (
   figure: Figure,
-): PriceSense | null {
-  const price = priceSense(tokens, figure);
-  if (price?.certainty === 'possible' && readsAsACount(tokens, figure))
-    return null;
-  if (price?.certainty !== 'unexplained') return price;
-  const lead =
-    figure.from - (HEDGES.has(textAt(tokens, figure.from - 1)) ? 2 : 1);
-  return figure.to >= tokens.length - 1 ||
-    endsClause(textAt(tokens, lead)) ||
-    textAt(tokens, lead) === 'for'
-    ? price
-    : null;
-}
+  sense = priceSense(figure),
+): boolean =>
+  sense === FAINT
+    ? !figure.to.next.text || !!behind(unhedged(figure), 'PAUSE|for')
+    : sense > POSSIBLE || (sense > 0 && !readsAsACount(figure));
 
 /** "Add 300 lattice", "three per box". */
-function readsAsACount(tokens: Tokens, figure: Figure): boolean {
-  return textAt(tokens, figure.to) === 'per'
-    ? valueOf(figure) < SMALLEST.price
-    : isContentWord(tokens, figure.to) &&
-        cueBefore(tokens, figure) === 'possible' &&
-        !hasAt(tokens, figure.from - 1, 'said bid total') &&
-        !AFTER_A_PRICE.at(tokens, figure.to) &&
-        !readHalves(tokens, figure.from);
-}
+const readsAsACount = (figure: Figure): unknown =>
+  ahead(figure.to, 'per')
+    ? figure.value < SMALLEST_PRICE
+    : around(figure, '!said|bid|total _ WORD') &&
+      cueBefore(figure.from) === POSSIBLE &&
+      !ahead(figure.to, AFTER_A_PRICE) &&
+      !readPieces(figure.from);
 
-function certaintyOf(
-  tokens: Tokens,
+/** "60 an hour" is plainly money, and "3 per box" may well be a count. Any unit here is pounds. */
+const rateCertainty = (
+  { value, unit, to }: Figure,
+  before: Certainty,
+  per: string,
+): Certainty => {
+  const large = value >= SMALLEST_UNAIDED_RATE;
+  const byTimeOrSize = unit
+    ? measures(per, 'time')
+    : !measures(per, 'pack layer');
+  if (before === PLAIN || hasCents(to) || (byTimeOrSize && large)) return PLAIN;
+  const saidLikeMoney = before || ahead(to, large ? '!per' : 'more|extra');
+  return saidLikeMoney && !unit ? LIKELY : POSSIBLE;
+};
+
+const sumCertainty = (
   figure: Figure,
-  rate: Rate | null,
-): Certainty | null {
-  const unit = figure.parts.at(-1)?.unit;
-  if (unit === MONEY) return 'plain';
-  if (unit === '%') return percentCertainty(tokens, figure);
-  return rate?.unit
-    ? rateCertainty(tokens, figure, rate.unit)
-    : sumCertainty(tokens, figure, rate !== null);
-}
-
-function percentCertainty(tokens: Tokens, figure: Figure): Certainty | null {
-  const money = [
-    AFTER_A_PRICE.at(tokens, figure.to)?.tag,
-    cueBefore(tokens, figure),
-  ].includes('plain');
-  return money
-    ? 'plain'
-    : hasAt(tokens, figure.to, 'off down upfront') ||
-        textAt(tokens, figure.from - 1) === 'plus'
-      ? 'likely'
-      : null;
-}
-
-/** "60 an hour" is plainly money, and "3 per box" may well be a count. */
-function rateCertainty(
-  tokens: Tokens,
-  figure: Figure,
-  unit: string,
-): Certainty {
-  const before = cueBefore(tokens, figure);
-  const pounds = isPounds(tokens, figure);
-  const large = valueOf(figure) >= SMALLEST.unaidedRate;
-  const byTimeOrSize =
-    dimensionOf(unit) === 'duration' ||
-    (!pounds && !isOneOf(dimensionOf(unit), 'pack layer'));
-  if (before === 'plain' || hasCents(tokens, figure) || (byTimeOrSize && large))
-    return 'plain';
-  const saidLikeMoney =
-    before ||
-    hasAt(tokens, figure.to, 'more extra') ||
-    (large && textAt(tokens, figure.to) !== 'per');
-  return saidLikeMoney && !pounds ? 'likely' : 'possible';
-}
-
-function sumCertainty(
-  tokens: Tokens,
-  figure: Figure,
-  byTheThing: boolean,
-): Certainty | null {
-  const value = valueOf(figure);
-  const before = cueBefore(tokens, figure);
-  const after = AFTER_A_PRICE.at(tokens, figure.to)?.tag;
-  if (after === 'plain' && value >= SMALLEST.spokenPrice) return 'plain';
-  if (countsThings(tokens, figure)) return null;
+  before: Certainty,
+  after: Certainty,
+): Certainty => {
+  const { value, unit: pounds, from, to } = figure;
+  if (after === PLAIN && value >= SMALLEST_SPOKEN_PRICE) return PLAIN;
   if (
-    !isOneOf(before, 'plain likely') &&
-    after !== 'likely' &&
-    answersAMeasure(tokens, figure)
+    countsGoods(figure) ||
+    (before < LIKELY && after !== LIKELY && answersAMeasure(figure))
   )
-    return null;
+    return 0;
 
-  const [lead, last] = [
-    textAt(tokens, figure.from - 1),
-    textAt(tokens, figure.to - 1),
-  ];
-  const [cents, pounds] = [hasCents(tokens, figure), isPounds(tokens, figure)];
-  const large = value >= SMALLEST.unaidedSum;
-  const bare = after !== undefined || !isContentWord(tokens, figure.to);
-  if (before === 'plain' && value >= SMALLEST.price)
-    return bare && (large || !pounds) ? 'plain' : 'possible';
+  const cents = hasCents(to);
+  const large = value >= SMALLEST_UNAIDED_SUM;
+  const bare = after || ahead(to, '!WORD');
+  if (before === PLAIN && value >= SMALLEST_PRICE)
+    return bare && (large || !pounds) ? PLAIN : POSSIBLE;
   // Up to 24.00 it may be a time.
-  if (bare && last.endsWith('.00') && value > 24) return 'plain';
+  if (bare && cents && isWhole(figure) && value > 24) return PLAIN;
 
   // "Five and a quarter" is 525.
   const small =
-    value < SMALLEST.spokenPrice &&
+    value < SMALLEST_SPOKEN_PRICE &&
     !cents &&
-    !(value > 1 && last === 'quarter');
-  if (small || isOneOf(lead, 'a an the')) return null;
-  if ((before === 'likely' && bare) || after === 'likely') return 'likely';
-  if (byTheThing || isApiece(tokens, figure))
-    return (large || cents) && !pounds ? 'likely' : 'possible';
-  if (before && (bare || large)) return 'possible';
-  if (!large || pounds) return null;
+    !(value > 1 && behind(to, 'quarter'));
+  if (small || behind(from, 'a|an|the')) return 0;
+  if ((before === LIKELY && bare) || after === LIKELY) return LIKELY;
+  if (isRate(figure)) return (large || cents) && !pounds ? LIKELY : POSSIBLE;
+  if (before && (bare || large)) return POSSIBLE;
+  if (!large || pounds) return 0;
   // "Ten lights at 85".
-  if (
-    lead === 'at' &&
-    bare &&
-    isPlural(textAt(tokens, figure.from - 2)) &&
-    !tokens[figure.from - 2]?.contracted
-  )
-    return 'possible';
-  if (NEVER_BEFORE_A_PRICE.has(lead)) return null;
-  return after
-    ? 'possible'
-    : standsAlone(tokens, figure)
-      ? 'unexplained'
-      : null;
-}
+  if (bare && behind(from, 'PLURAL at') && !from.prev.prev.elided)
+    return POSSIBLE;
+  if (behind(from, NEVER_BEFORE_A_PRICE)) return 0;
+  return after ? POSSIBLE : standsAlone(figure) ? FAINT : 0;
+};
 
-export const isApiece = (tokens: Tokens, figure: Figure): boolean =>
-  hasAt(tokens, figure.to, 'each ea apiece per');
+const hasCents = (to: Token): boolean => /[.,]\d\d$/.test(to.prev.text);
 
-const valueOf = (figure: Figure): number => figure.parts.at(-1)?.value ?? 0;
+const countsGoods = (figure: Figure): unknown =>
+  ahead(figure.to, 'of') ||
+  thingOf(figure)
+    .slice(0, 3)
+    .some(word => isPlural(word) && !ahead(word, 'parts|materials'));
 
-const hasCents = (tokens: Tokens, figure: Figure): boolean =>
-  /[.,]\d\d$/.test(textAt(tokens, figure.to - 1));
-
-const isPounds = (tokens: Tokens, figure: Figure): boolean =>
-  /^pounds?$/.test(textAt(tokens, figure.to - 1));
-
-function countsThings(tokens: Tokens, figure: Figure): boolean {
-  const name = thingOf(tokens, figure).slice(0, 3);
-  return (
-    textAt(tokens, figure.to) === 'of' ||
-    name.some(
-      word => isPlural(word) && word !== 'parts' && word !== 'materials',
-    )
-  );
-}
+const unhedged = ({ from }: Run): Token => behind(from, HEDGES)?.from ?? from;
 
 /** People often end on the bare price: "two coats, three fifty". */
-function standsAlone(tokens: Tokens, { from, to, parts }: Figure): boolean {
-  const year = /^(18|19|20)\d[1-9]$/.test(textAt(tokens, from));
-  const fraction = to > from + 1 && !Number.isInteger(parts[0]?.value);
-  if (year || fraction) return false;
-  const lead = HEDGES.has(textAt(tokens, from - 1)) ? from - 2 : from - 1;
-  if (lead < 0 || NEVER_BEFORE_A_PRICE.has(textAt(tokens, lead))) return false;
-  if (
-    MEASURED.has(textAt(tokens, lead)) ||
-    (tokens[lead]?.kind === 'word' && MEASURED.has(textAt(tokens, lead - 1)))
-  )
-    return false;
-  if (textAt(tokens, lead) === 'is' && (parts[0]?.value ?? 0) % 5 !== 0)
-    return false;
+const standsAlone = (figure: Figure): boolean => {
+  const { from, to, value } = figure;
+  const lead = unhedged(figure);
   const saidLikeMoney =
-    readHalves(tokens, from) !== null ||
-    (textAt(tokens, to - 1) === 'hundred' && tokens[lead]?.kind === 'mark');
+    readPieces(from) || (behind(to, 'hundred') && behind(lead, '!*'));
   return !(
-    (isContentWord(tokens, to) && !saidLikeMoney) ||
-    IS_A_SUBJECT.has(textAt(tokens, to)) ||
-    (textAt(tokens, to) === 'in' && isPlace(textAt(tokens, to + 1))) ||
-    readNumber(tokens, to)
+    /^(18|19|20)\d[1-9]$/.test(from.text) ||
+    (lengthOf(figure) > 1 && !isWhole(figure)) ||
+    !lead.at ||
+    behind(lead, NEVER_BEFORE_A_PRICE) ||
+    behind(lead, A_READING) ||
+    (behind(lead, 'is') && value % 5) ||
+    (ahead(to, 'WORD') && !saidLikeMoney) ||
+    ahead(to, 'is|has|needs|was|wants, in PLACE') ||
+    readNumber(to)
   );
-}
+};
 
-/** "An hour", "per square foot", "/hr", "a door". */
-function readRate(tokens: Tokens, origin: number): Rate | null {
-  const at = hasAt(tokens, origin, 'more extra') ? origin + 1 : origin;
-  if (hasAt(tokens, at, 'hourly ph')) return { to: at + 1, unit: 'hr' };
-  if (!PER.has(textAt(tokens, at))) return null;
-  const perThing = isContentWord(tokens, at + 1) && !readNumber(tokens, at + 1);
-  return (
-    readUnitName(tokens, at + 1) ??
-    (perThing ? { to: at + 2, unit: null } : null)
-  );
-}
+/** "An hour", "per square foot", "/hr". Its tag is the unit, or "" for "a door". */
+export const rateAfter = ({ to }: Run): Match | undefined => {
+  const rate = ahead(to, RATES);
+  const per = rate?.to.prev;
+  return per && (readUnitName(per) ?? (readNumber(per) ? undefined : rate));
+};
 
-/** The surest cue among the words that lead up to the figure. */
-function cueBefore(tokens: Tokens, figure: Figure): Certainty | undefined {
-  const cues: (Certainty | undefined)[] = [];
-  for (let at = figure.from; at > figure.from - FARTHEST_CUE; at--) {
-    cues.push(BEFORE_A_PRICE.before(tokens, at)?.tag);
-    const word = textAt(tokens, at - 1);
-    // The name in "told Dana 400".
-    const listener = hasAt(tokens, at - 2, 'told quoted charge mr mrs ms');
-    if (endsSentence(word) || !(LINKS.has(word) || listener)) break;
-  }
-  return (['plain', 'likely', 'possible'] as const).find(certainty =>
-    cues.includes(certainty),
+export const isRate = (figure: Run): unknown =>
+  rateAfter(figure) ?? ahead(figure.to, 'each|ea|apiece|per');
+
+/** A price with its "an hour". */
+export const withItsRate = (price: Run): Run =>
+  runOf(price.from, (rateAfter(price) ?? price).to);
+
+/** The surest cue among the words that lead up to a token. */
+const cueBefore = (token: Token, reach = FARTHEST_CUE): Certainty =>
+  reach &&
+  Math.max(
+    +(behind(token, BEFORE_A_PRICE)?.tag ?? 0),
+    behind(token, LINKS) ? cueBefore(token.prev, reach - 1) : 0,
   );
-}

@@ -1,110 +1,104 @@
-/** Each unit under its short name, with the ways that people write and say it. */
+/** Each line is a unit: its short name, then other ways that people write and say it. */
 export const UNIT_SPELLINGS = {
-  length: {
-    in: `inch+|in|ins|incher+|"|''`,
-    ft: `foot|feet|ft|footer+|lf|lft|', linear|lineal|lin|ln|running foot|feet|ft`,
-    yd: 'yard+|yd+',
-    mi: 'mile+|mi',
-    mm: 'mm|millimeter+|millimetre+',
-    mil: 'mil+|mill',
-    cm: 'cm|centimeter+|centimetre+',
-    m: `m|meter+|metre+|mtr+|lm,
-        linear|lineal|lin|running m|meter+|metre+`,
-    km: 'km+|kilometer+|kilometre+',
-  },
-  area: {
-    'sq ft': 'sf|sqft|ft2|ft²|sft, sq|square foot|feet|ft, feet|ft squared',
-    'sq in': 'sq|square inch+|in',
-    'sq yd': 'sy|sqyd|yd2|yd², sq|square yard+|yd+',
-    'm²': `sqm|m2|m²|msq, sq|square m|meter+|metre+, m|meters|metres squared|sq`,
-    'mm²': 'mm2|mm², sq|square mm|millimeter+|millimetre+',
-    square: 'square+|sq+, roofing square+',
-    acre: 'acre+',
-    ha: 'hectare+',
-    'km²': 'km2|km²',
-  },
-  volume: {
-    gal: 'gallon+|gal+',
-    qt: 'quart+|qt+',
-    pint: 'pint+',
-    L: 'l|liter+|litre+|ltr+',
-    mL: 'ml|milliliter+|millilitre+',
-    'cu ft': 'cf|cuft|ft3|ft³, cu|cubic foot|feet|ft',
-    'cu yd': 'cy|yd3|yd³, cu|cubic yard+|yd+',
-    'm³': 'm3|m³|cube+, cu|cubic m|meter+|metre+',
-    'bd ft': 'bf|bdft, board|bd foot|feet|ft',
-  },
-  weight: {
-    lb: 'pound+|lb+|pounder',
-    oz: 'ounce+|oz',
-    ton: 'ton+|tonne+|tonner|t',
-    kg: 'kg+|kilo+|kilogram+',
-    g: 'g|gram+',
-  },
-  duration: {
-    sec: 'seconds|secs',
-    min: 'minute+|min+',
-    hr: 'hour+|hr+|h|manhours|mh+|mhrs, man|labor|labour|crew|person|work|working|worker hour+|hr+',
-    day: 'day+|workday+, business|working|work|calendar day+',
-    night: 'nights',
-    week: 'week+|wk+',
-    month: 'month+|mo+|mths',
-    year: 'year+|yr+',
-  },
-  rating: {
-    A: 'a|amp+|ampere+',
-    mA: 'ma|milliamp+',
-    V: 'v|volt+|vdc',
-    W: 'w|watt+',
-    kW: 'kw|kilowatt+',
-    kWh: 'kwh, kilowatt hour+',
-    VA: 'va',
-    kVA: 'kva',
-    hp: 'hp|horse|horsepower, horse power',
-    BTU: 'btu+|btuh',
-    µF: 'uf|µf|μf|mfd|microfarad+|mic|mike, micro farad+',
-    ohm: 'ohm+|ω',
-    K: 'k|kelvin',
-    lumen: 'lumen+',
-    psi: 'psi|psig, pounds per square inch, pounds|lbs of? pressure',
-    bar: 'bar',
-    kPa: 'kpa',
-    MPa: 'mpa',
-    gpm: 'gpm, gallon+|gal per|/|a minute',
-    gph: 'gph, gallon+|gal per|/|an hour',
-    gpd: 'gpd, gallon+|gal per|/|a day',
-    'L/min': 'lpm, litres|liters per|a minute, l / min',
-    'L/s': 'lps, litres|liters per|a second, l / s',
-    ppm: 'ppm, part+ per million',
-    rpm: 'rpm',
-    Hz: 'hz|hertz',
-    dB: 'db|decibels',
-    TB: 'tb|terabyte+',
-    GB: 'gb|gig|gigabyte+',
-    gpf: 'gpf, gallon+|gal per|/|a flush',
-    cfm: 'cfm, cubic feet per minute',
-    mph: 'mph, mile+ per|an hour',
-    gauge: 'gauge|ga|gage|awg',
-    grit: 'grit',
-    penny: 'penny',
-    SEER: 'seer',
-    micron: 'micron+',
-    '%': '%|percent|pct, per cent',
-    '°': '°|degree+|deg',
-    '°F': 'f|fahrenheit|℉, °|degree+|deg f|fahrenheit',
-    '°C': 'c|celsius|centigrade|℃, °|degree+|deg c|celsius|centigrade',
-  },
-  pack: {
-    bag: 'bag+|sack+',
-    box: 'box+|carton+|cases',
-    bucket: 'bucket+|pail+|tubs',
-    bundle: 'bundle+|bdl+',
-    roll: 'roll+',
-    sheet: 'sheet+|shts',
-    pair: 'pair+|pr+',
-    tube: 'tube+',
-    pallet: 'pallet+|skid+',
-    load: 'loads|truckload+',
-  },
-  layer: { coat: 'coat+|cts', course: 'course+|row+' },
+  length: `
+in+|inch+|incher+|"|''
+ft|foot|feet|footer+|lf|lft, ^', linear|lineal|lin|ln|running foot|feet|ft
+yd+|yard+
+mi|mile+
+mm|millimeter+|millimetre+
+mil+|mill
+cm|centimeter+|centimetre+
+m|meter+|metre+|mtr+|lm, linear|lineal|lin|running m|met*
+km+|kilometer+|kilometre+`,
+  area: `
+sq ft, sf|sqft|ft2|ft²|sft, sq|square foot|feet|ft, feet|ft squared
+sq in, sq|square inch+|in
+sq yd, sy|sqyd|yd2|yd², sq|square yard+|yd+
+m²|sqm|m2|msq, sq|square m|meter+|metre+, m|meters|metres squared|sq
+mm²|mm2, sq|square mm|millim*
+square+|sq+, roofing square+
+acre+
+ha|hectare+
+km²|km2`,
+  volume: `
+gal+|gallon+
+qt+|quart+
+pint+
+L|liter+|litre+|ltr+
+mL|milliliter+|millilitre+
+cu ft, cf|cuft|ft3|ft³, cu|cubic foot|feet|ft
+cu yd, cy|yd3|yd³, cu|cubic yard+|yd+
+m³|m3|cube+, cu|cubic m|met*
+bd ft, bf|bdft, board|bd foot|feet|ft`,
+  weight: `
+lb+|pound+|pounder, ^#
+oz|ounce+
+ton+|tonne+|tonner|t
+kg+|kilo+|kilogram+
+g|gram+`,
+  time: `
+sec+|seconds
+min+|minute+
+hr+|hour+|h|manhours|mh+|mhrs, man|labor|labour|crew|person|work|working|worker hour+|hr+
+day+|workday+, business|working|work|calendar day+
+night+
+week+|wk+
+month+|mo+|mths
+year+|yr+`,
+  rating: `
+A|amp+|ampere+
+mA|milliamp+
+V|volt+|vdc
+W|watt+
+kW|kilowatt+
+kWh, kilowatt hour+
+VA
+kVA
+hp|horse|horsepower, horse power
+BTU+|btuh
+µF|uf|μf|mfd|microfarad+|mic|mike, micro farad+
+ohm+|ω
+K|kelvin
+lumen+
+psi|psig, pounds per square inch, pounds|lbs of? pressure
+bar
+kPa
+MPa
+gpm, gallon+|gal per|/|a minute
+gph, gallon+|gal per|/|an hour
+gpd, gallon+|gal per|/|a day
+gpf, gallon+|gal per|/|a flush
+L/min|lpm, litres|liters|l per|/|a min*
+L/s|lps, litres|liters|l per|/|a second|s
+ppm, part+ per million
+rpm
+Hz|hertz
+dB|decibels
+TB|terabyte+
+GB|gig|gigabyte+
+cfm, cubic feet per minute
+mph, mile+ per|an hour
+gauge|ga|gage|awg
+grit
+penny
+SEER
+micron+
+%|percent|pct, per cent
+°|degree+|deg
+°F|f|fahrenheit|℉, °|degree+|deg f|fahr*
+°C|c|celsius|centigrade|℃, °|degree+|deg c|cels*|centig*`,
+  pack: `
+bag+|sack+
+box+|carton+|cases
+bucket+|pail+|tubs
+bundle+|bdl+
+roll+
+sheet+|shts
+pair+|pr+
+tube+
+pallet+|skid+
+load+|truckload+`,
+  layer: `
+coat+|cts
+course+|row+`,
 };

@@ -1,95 +1,79 @@
-import { findPhrases, phraseList } from '../../quantities/phrases';
-import { covering, spanOf, textAt } from '../../quantities/tokens';
-import { isOneOf, wordGroups } from '../../quantities/wordSet';
+import { ahead, findPhrases } from '../../quantities/phrases';
+import { covering, type Run, type Token } from '../../quantities/tokens';
+import { wordGroups } from '../../quantities/words';
 import { groupBy } from '../lists';
-import { isFirm, type Mention } from '../numbers/mentions';
+import type { Mention } from '../numbers/mentions';
 import type { Pair } from '../numbers/pairing';
-import { draftSpan, type Passage } from '../passage';
-import type { Verdicts } from '../types';
-import { capOn, type Cap } from './caps';
+import type { Verdicts } from '../verdicts';
+import type { Cap } from './caps';
 
 /** "Three hours, then we talk" sets a cap without naming one. */
-const IMPLIES_A_CAP = phraseList(`
-  stop|cap|capped|limit|max|maximum|tops|minimum|least|most|exceed|reassess|regroup, then *? *? talk|call|check|see,
-  more|longer than that, past|beyond|over|after that, anything more|over|past|beyond, not a * more|longer|over, thats it|all`);
+const IMPLIES_A_CAP = `
+stop|cap|capped|limit|max|maximum|tops|minimum|least|most|exceed|reassess|regroup
+then *?2 talk|call|check|see
+than|past|beyond|over|after that
+anything more|over|past|beyond
+not a * more|longer|over
+thats it|all`;
 
-const OPPOSITES = wordGroups(`
-  before|after by|after until|after under|over below|above less|more under|more over|less
-  within|beyond within|more`);
+const OPPOSITES = wordGroups(
+  'before|by|until|after under|less|over|more below|above within|beyond|more',
+);
 
 /** Whether each kept quantity also kept its "up to" or "at least". */
-export function checkCaps(note: Passage, pairs: Pair[]): Verdicts {
-  const verdicts: Verdicts = { findings: [], kept: [] };
-  const capped = pairs
-    .filter(pair => isFirm(pair.said))
-    .map(({ said, wrote }) => ({
-      said,
-      wrote,
-      saidCap: capOf(said),
-      wroteCap: capOf(wrote),
-    }));
-  if (!capped.some(pair => pair.saidCap || pair.wroteCap)) return verdicts;
-  const mayAddOne = findPhrases(IMPLIES_A_CAP, note.tokens).length > 0;
-  for (const group of groupBy(
-    capped,
-    ({ said }) => `${said.part.value} ${said.part.unit}`,
-  ).values()) {
-    const withCaps = group.filter(each => each.saidCap && each.wroteCap);
+export const checkCaps = (
+  pairs: Pair[],
+  note: Token[],
+  { fault, keep }: Verdicts,
+): void => {
+  let implied: Run[] | undefined;
+  const capped = pairs.filter(
+    ([said, wrote]) => said.firm && (said.cap || wrote.cap),
+  );
+  groupBy(capped, ([said]) => said.value + said.unit).forEach(group => {
+    const find = (
+      test: (said?: Cap, wrote?: Cap, isATime?: boolean) => unknown,
+    ): Pair | undefined =>
+      group.find(([said, wrote]) =>
+        test(said.cap, wrote.cap, wrote.kind === 'time'),
+      );
     // Of several mentions: a plain reversal, else a cap kept, else a loose reversal, else one lost or added.
     const pair =
-      withCaps.find(
-        each => each.saidCap?.tag !== each.wroteCap?.tag && each.wroteCap?.firm,
+      find((said, wrote) => said && wrote?.firm && said.tag !== wrote.tag) ??
+      find((said, wrote) => said?.tag === wrote?.tag) ??
+      find(
+        (said, wrote, isATime) =>
+          said && wrote && (said.firm || areOpposites(said, wrote, isATime)),
       ) ??
-      withCaps.find(each => each.saidCap?.tag === each.wroteCap?.tag) ??
-      withCaps.find(each => each.saidCap?.firm || areOpposites(each)) ??
-      group.find(
-        each => each.saidCap?.firm || (each.wroteCap?.firm && !mayAddOne),
+      find(
+        (said, wrote) =>
+          said?.firm ||
+          (wrote?.firm && !(implied ??= findPhrases(note, IMPLIES_A_CAP))[0]),
       );
-    if (!pair) continue;
-    const { said, wrote, saidCap, wroteCap } = pair;
-    if (!saidCap || saidCap.tag !== wroteCap?.tag) {
+    if (!pair) return;
+    const [{ cap: said }, { cap: wrote }] = pair;
+    if (said && said.tag === wrote?.tag) {
+      if (said.firm) keep('boundary', said, [wrote]);
+    } else if (
       // A reason describes the site, so only a plain reversal counts there.
-      if (
-        group.every(each => each.wrote.passage.field === 'reason') &&
-        !(saidCap?.firm && wroteCap?.firm)
-      )
-        continue;
-      verdicts.findings.push({
-        kind: 'boundary',
-        note: saidCap && spanOf(note.tokens, covering([saidCap, said.figure])),
-        draft:
-          wroteCap &&
-          draftSpan(wrote.passage, covering([wroteCap, wrote.figure])),
-      });
-    } else if (saidCap.firm) {
-      verdicts.kept.push({
-        kind: 'boundary',
-        note: spanOf(note.tokens, saidCap),
-        draft: [draftSpan(wrote.passage, wroteCap)],
-      });
+      group.some(each => each[1].from.field !== 'reason') ||
+      (said?.firm && wrote?.firm)
+    ) {
+      fault('boundary', ...pair.map(withItsCap));
     }
-  }
-  return verdicts;
-}
+  });
+};
 
-const capOf = ({ passage, figure }: Mention): Cap | null =>
-  capOn(passage.tokens, figure);
+const withItsCap = (mention: Mention): Run | undefined =>
+  mention.cap && covering(mention.cap, mention);
 
-function areOpposites({
-  said,
-  wrote,
-  saidCap,
-  wroteCap,
-}: Pair & Record<'saidCap' | 'wroteCap', Cap | null>): boolean {
-  const one = textAt(said.passage.tokens, saidCap?.from ?? -1);
-  const other = textAt(wrote.passage.tokens, wroteCap?.from ?? -1);
+const areOpposites = (
+  { from: one }: Cap,
+  { from: other }: Cap,
+  isATime?: boolean,
+): unknown =>
   // "No saws before 9" against "before 9:00".
-  const forbade =
-    wrote.figure.kind === 'time' &&
-    isOneOf(one, 'no not nothing') &&
-    isOneOf(other, 'before after');
-  return (
-    forbade ||
-    OPPOSITES.some(words => words.includes(one) && words.includes(other))
+  (isATime && ahead(one, 'no|not|nothing') && ahead(other, 'before|after')) ||
+  OPPOSITES.some(
+    words => words.includes(one.text) && words.includes(other.text),
   );
-}

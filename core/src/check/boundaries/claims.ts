@@ -1,112 +1,102 @@
-import { wordGroups } from '../../quantities/wordSet';
+import { PLAIN, POSSIBLE } from '../../quantities/certainty';
+import { runOf, tokensIn } from '../../quantities/tokens';
+import { wordGroups } from '../../quantities/words';
 import { nearby } from '../lists';
-import type { DraftPassage } from '../passage';
 import { isPlaceTerm, overlap } from '../terms';
 import type { Limit } from './limits';
 
-export type DraftLimit = Limit<DraftPassage>;
-
-/** One thing that the note limits, and the draft's limits that could stand for it. */
-export interface Claim {
-  limit: Limit;
-  subject: string[];
-  /** The draft's limit that names the same thing. */
-  carrier: DraftLimit | undefined;
-  /** A limit that nothing else in the note explains, and so may be this one in other words. */
-  rewording: DraftLimit | undefined;
-}
+/**
+ * One thing that the note limits, the draft's limit that names the same thing, and
+ * a limit that nothing else in the note explains, which may be this one in other words.
+ */
+export type Claim = [
+  limit: Limit,
+  subject: string[],
+  carrier: Limit | undefined,
+  rewording?: Limit,
+];
 
 const DIRECTIONS = wordGroups(
   'above|below before|after inside|outside left|right upper|lower',
 );
 
-export function claimsOf(said: Limit[], wrote: DraftLimit[]): Claim[] {
-  const uses = new Map<DraftLimit, number>();
+export const isPlain = (limit: Limit): boolean => limit.sure === PLAIN;
+
+export const isInScope = (limit: Limit): boolean =>
+  limit.from.field === 'scope';
+
+export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
+  const unused = new Map(wrote.map(limit => [limit, limit.names.length || 1]));
   const claims = said.flatMap((limit, index) =>
-    (limit.subjects.length > 0 ? limit.subjects : [[]]).map(subject => {
-      const carriers = nearby(wrote, index / said.length).filter(other =>
-        carries(other, limit, subject),
-      );
+    (limit.names[0] ? limit.names : [[]]).map((subject): Claim => {
+      const naming = (other: Limit): number =>
+        overlap(subject, other.names.flat());
+      const closeness = (other: Limit): number =>
+        naming(other) + +isPlain(other) + +isInScope(other);
+      const carriers = nearby(wrote, index / said.length)
+        .filter(other => carries(other, limit, subject))
+        .sort((a, b) => closeness(b) - closeness(a));
       for (const carrier of carriers) {
-        if (limit.certainty !== 'possible' || names(carrier, subject))
-          uses.set(carrier, (uses.get(carrier) ?? 0) + 1);
+        if (limit.sure > POSSIBLE || naming(carrier))
+          unused.set(carrier, (unused.get(carrier) || 1) - 1);
       }
-      const [carrier] = carriers.sort(
-        (a, b) => closeness(b, subject) - closeness(a, subject),
-      );
-      return { limit, subject, carrier };
+      return [limit, subject, carriers[0]];
     }),
   );
   const spare = nearby(
-    wrote.filter(
-      limit => (uses.get(limit) ?? 0) < Math.max(1, limit.subjects.length),
-    ),
+    wrote.filter(limit => unused.get(limit)),
     0,
   );
-  return claims.map(claim => ({
-    ...claim,
-    rewording: spare.find(other => mayReword(other, claim.limit)),
-  }));
-}
+  for (const claim of claims)
+    claim.push(spare.find(other => mayReword(other, claim[0])));
+  return claims;
+};
 
-const names = (limit: Limit, subject: string[]): number =>
-  overlap(subject, limit.subjects.flat());
-
-function carries(wrote: DraftLimit, said: Limit, subject: string[]): boolean {
-  if (said.kind === 'condition') return wrote.kind === 'condition';
-  if (wrote.kind === 'condition') return wrote.cue === said.cue;
+const carries = (wrote: Limit, said: Limit, subject: string[]): unknown => {
+  const kinds = [said.kind, wrote.kind];
+  if (kinds.includes('if'))
+    return (
+      wrote.kind === 'if' && (said.kind === 'if' || wrote.cue === said.cue)
+    );
   if (pointsTheOtherWay(wrote, said)) return false;
-  if (subject.length === 0) return wrote.certainty === 'plain';
   const related =
-    (said.kind === 'only') === (wrote.kind === 'only') ||
-    said.kind === 'stop' ||
-    wrote.kind === 'stop';
-  return related && overlap(subject, wrote.sentence) > 0;
-}
+    said.kind === wrote.kind ||
+    !kinds.includes('only') ||
+    kinds.includes('stop');
+  return subject[0] ? related && overlap(subject, wrote.near) : isPlain(wrote);
+};
 
-const closeness = (wrote: DraftLimit, subject: string[]): number =>
-  names(wrote, subject) +
-  Number(wrote.certainty === 'plain') +
-  Number(wrote.passage.field === 'scope');
-
-function mayReword(wrote: DraftLimit, said: Limit): boolean {
-  if (
-    said.kind === 'condition' ||
-    wrote.kind === 'condition' ||
-    pointsTheOtherWay(wrote, said)
-  )
+const mayReword = (wrote: Limit, said: Limit): unknown => {
+  const { kind } = wrote;
+  if (said.kind === 'if' || kind === 'if' || pointsTheOtherWay(wrote, said))
     return false;
   if (said.kind === 'only') {
-    const meant = said.subjects.flat();
-    const elsewhere = wrote.subjects
+    const meant = said.names.flat();
+    const elsewhere = wrote.names
       .flat()
       .some(term => isPlaceTerm(term) && !meant.includes(term));
     // "Front only" is kept by "all except the back", but not by "all except the front" or "back only".
-    if (wrote.cue === 'except' && overlap(meant, wrote.sentence) > 0)
-      return elsewhere;
-    if (wrote.kind === 'only' && elsewhere && meant.every(isPlaceTerm))
-      return false;
+    if (wrote.cue === 'except' && overlap(meant, wrote.near)) return elsewhere;
+    if (kind === 'only' && elsewhere && meant.every(isPlaceTerm)) return false;
   }
-  if (wrote.kind === 'handOff' && wrote.certainty !== 'plain')
-    return said.kind === 'handOff';
   return (
-    wrote.certainty === 'plain' ||
-    wrote.passage.field === 'scope' ||
-    ((said.certainty !== 'plain' || said.cue === 'not') &&
-      said.to < said.passage.tokens.length - 1)
+    isPlain(wrote) ||
+    (kind === 'by'
+      ? said.kind === kind
+      : isInScope(wrote) ||
+        ((!isPlain(said) || said.cue === 'not') && said.to.next.text))
   );
-}
+};
 
 /** "Below the rail only" against "above the rail only". */
-function pointsTheOtherWay(wrote: Limit, said: Limit): boolean {
-  if (said.kind !== 'only' || wrote.kind !== 'only') return false;
-  const [one, other] = [said, wrote].map(({ passage, from, to }) =>
-    passage.tokens.slice(Math.max(0, from - 2), to),
-  );
-  return DIRECTIONS.some(pair => {
-    const [meant, written] = [one, other].map(
-      tokens => tokens?.find(({ text }) => pair.includes(text))?.text,
+const pointsTheOtherWay = (...limits: Limit[]): boolean =>
+  limits.every(limit => limit.kind === 'only') &&
+  DIRECTIONS.some(pair => {
+    const [meant, written] = limits.map(
+      ({ from, to }) =>
+        [from.prev.prev, from.prev, ...tokensIn(runOf(from, to))].find(token =>
+          pair.includes(token.text),
+        )?.text,
     );
     return meant && written && meant !== written;
   });
-}

@@ -1,96 +1,67 @@
-import { hasAt, textAt, type Run, type Tokens } from '../../quantities/tokens';
+import { ahead, behind, skip } from '../../quantities/phrases';
 import {
-  endsClause,
-  endsSentence,
-  isContentWord,
-} from '../../quantities/wordClasses';
-import { wordSet } from '../../quantities/wordSet';
+  covering,
+  lengthOf,
+  runOf,
+  walk,
+  type Run,
+  type Step,
+  type Token,
+} from '../../quantities/tokens';
+import { endsSentence, isContentWord } from '../../quantities/wordClasses';
+import { termsIn } from '../terms';
 import { FOLLOWS_ITS_SUBJECT } from './cues';
 
-const BREAKS = wordSet(
-  'so but because cause then plus since while if i we she he they ill well its thats and or no not',
-);
-const JOINERS = wordSet('and or nor + & /');
+const BREAKS =
+  'PAUSE|so|but|because|cause|then|plus|since|while|if|i|we|she|he|they|ill|well|its|thats|and|or|no|not';
+const JOINERS = 'and|or|nor|+|&|/';
 const LONGEST_SUBJECT = 3;
 const MOST_SUBJECTS = 4;
 const SUBJECT_REACH = 7;
 const SENTENCE_REACH = 20;
 
+const isNameWord = (token: Token): boolean =>
+  isContentWord(token) && !token.taken;
+
+const listFrom = (origin: Token, step: Step, most = MOST_SUBJECTS): Run[] => {
+  const first = walk(origin, step, SUBJECT_REACH, token =>
+    ahead(token, BREAKS),
+  ).find(isNameWord);
+  const last =
+    first &&
+    walk(first, step, LONGEST_SUBJECT, token => !isNameWord(token)).pop();
+  if (!last || !most) return [];
+  const joiner = last[step];
+  const others = ahead(joiner, JOINERS)
+    ? listFrom(joiner[step], step, most - 1)
+    : [];
+  const [second] = others;
+  // In run-on speech "and" may start a new thought, unless its words end the clause.
+  const newThought =
+    second &&
+    joiner.text === 'and' &&
+    !ahead(step === 'next' ? second.to : second.from.prev, 'PAUSE');
+  return [covering(runOf(first), runOf(last)), ...(newThought ? [] : others)];
+};
+
 /** What a cue limits, nearest first. "Excludes sod and sidewalk" has two subjects. */
-export function subjectsOf(
-  tokens: Tokens,
-  cue: Run,
-  numeric: ReadonlySet<number>,
-): Run[] {
-  function list(start: number, step: 1 | -1): Run[] {
-    const subjects: Run[] = [];
-    for (let origin = start; subjects.length < MOST_SUBJECTS;) {
-      const places = phrase(origin, step);
-      const last = places.at(-1);
-      if (last === undefined) break;
-      const joiner = textAt(tokens, last + step);
-      // In run-on speech "and" may start a new thought, unless its words end the clause.
-      if (
-        subjects.length > 0 &&
-        textAt(tokens, origin - step) === 'and' &&
-        !endsClause(joiner)
-      )
-        break;
-      subjects.push({
-        from: Math.min(...places),
-        to: Math.max(...places) + 1,
-      });
-      if (!JOINERS.has(joiner)) break;
-      origin = last + 2 * step;
-    }
-    return subjects;
-  }
+export const subjectsOf = (cue: Run): Run[] => {
+  const { from, to } = cue;
+  if (behind(to, 'alone') && lengthOf(cue) > 2)
+    return [runOf(from.next, to.prev)];
+  const before = listFrom((behind(from, ':') ?? cue).from.prev, 'prev');
+  const after = listFrom(skip(to, ':'), 'next');
+  const follows =
+    ahead(from, 'by, WORD|QTY _ only !the|doing|do') ||
+    (behind(to, FOLLOWS_ITS_SUBJECT) && from.text !== 'as');
+  return (follows && before[0]) || !after[0] ? before : after;
+};
 
-  function phrase(origin: number, step: 1 | -1): number[] {
-    const places: number[] = [];
-    for (
-      let at = origin;
-      Math.abs(at - origin) < SUBJECT_REACH && places.length < LONGEST_SUBJECT;
-      at += step
-    ) {
-      const text = textAt(tokens, at);
-      if (
-        (endsClause(text) && !(at === origin && text === ':')) ||
-        BREAKS.has(text)
-      )
-        break;
-      if (isContentWord(tokens, at) && !numeric.has(at)) places.push(at);
-      else if (places.length > 0) break;
-    }
-    return places;
-  }
-
-  const closing = textAt(tokens, cue.to - 1);
-  if (closing === 'alone' && cue.to - cue.from > 2)
-    return [{ from: cue.from + 1, to: cue.to - 1 }];
-  const before = list(cue.from - 1, -1);
-  const after = list(cue.to, 1);
-  const trailingOnly =
-    closing === 'only' &&
-    (isContentWord(tokens, cue.from - 1) || numeric.has(cue.from - 1)) &&
-    !hasAt(tokens, cue.to, 'the doing do');
-  if (
-    (FOLLOWS_ITS_SUBJECT.has(closing) && textAt(tokens, cue.from) !== 'as') ||
-    textAt(tokens, cue.from) === 'by' ||
-    trailingOnly
-  )
-    return before.length > 0 ? before : after;
-  return after.length > 0 ? after : before;
-}
-
-export function sentenceAround(tokens: Tokens, run: Run): Run {
-  let { from, to } = run;
-  while (
-    run.from - from < SENTENCE_REACH &&
-    !endsSentence(textAt(tokens, from - 1))
-  )
-    from--;
-  while (to - run.to < SENTENCE_REACH && !endsSentence(textAt(tokens, to)))
-    to++;
-  return { from, to };
-}
+/** The terms of the sentence around a run. */
+export const sentenceAround = (run: Run): string[] => [
+  ...termsIn(run),
+  ...[
+    ...walk(run.from.prev, 'prev', SENTENCE_REACH, endsSentence),
+    ...walk(run.to, 'next', SENTENCE_REACH, endsSentence),
+  ].map(token => token.term),
+];

@@ -1,11 +1,15 @@
 import { lineTotal, ticketTotals, type Priced } from '../../money/totals';
-import { readHalves } from '../../quantities/numbers';
-import { hasAt } from '../../quantities/tokens';
+import { figuresIn } from '../../quantities';
+import { readPieces } from '../../quantities/numbers';
+import { behind } from '../../quantities/phrases';
+import { withItsRate } from '../../quantities/prices';
+import { tokenize } from '../../quantities/tokenize';
+import { spanOf } from '../../quantities/tokens';
 import type { Ticket } from '../../tickets/schema';
-import { readPassage, spokenFigures } from '../passage';
+import { namedPrices } from '../namedPrices';
 import type { MoneyHint } from '../types';
 import { decimal } from './decimal';
-import { namedPrices } from './namedPrices';
+import { basisOf } from './priceBasis';
 import { scopeHours } from './scopeHours';
 
 type Worded = Priced & Pick<Ticket, 'roughNote' | 'scope'>;
@@ -16,25 +20,24 @@ export function checkMoney(ticket: Worded): MoneyHint[] {
 }
 
 function priceHints(ticket: Worded): MoneyHint[] {
-  const note = readPassage(ticket.roughNote);
   const amounts = amountsOn(ticket);
   const total = Number(ticketTotals(ticket).total);
-  return namedPrices(note.tokens, spokenFigures(note))
-    .filter(({ figure, basis }) => {
+  return namedPrices(figuresIn(tokenize(ticket.roughNote)))
+    .filter(figure => {
       const values = figure.parts.map(part => Number(decimal(part.value)));
-      if (basis === 'cap') return total > Math.max(...values);
+      if (basisOf(figure) === 'cap') return total > Math.max(...values);
       const fits = (amount: number): boolean =>
         amount >= Math.min(...values) && amount <= Math.max(...values);
       // "Four fifty" is 450 or 4.50.
       const maybeCents =
-        readHalves(note.tokens, figure.from) !== null ||
-        hasAt(note.tokens, figure.to - 1, 'cent cents pence');
+        readPieces(figure.from) ?? behind(figure.to, 'cent+|pence');
       return !amounts.some(
         amount =>
           fits(amount) || (maybeCents && fits(Math.round(amount * 100))),
       );
     })
-    .map(({ span }) => ({
+    .map(price => spanOf(withItsRate(price)))
+    .map(span => ({
       kind: 'price',
       said: ticket.roughNote.slice(span.start, span.end),
     }));

@@ -1,7 +1,8 @@
-import { phraseList } from '../../quantities/phrases';
-import { hasAt, textAt, type Tokens } from '../../quantities/tokens';
+import { figuresIn } from '../../quantities';
+import { ahead, behind } from '../../quantities/phrases';
+import { tokenize } from '../../quantities/tokenize';
+import { lengthOf, walk } from '../../quantities/tokens';
 import { capOn } from '../boundaries/caps';
-import { readPassage, spokenFigures } from '../passage';
 import { laborIn, type Labor } from './labor';
 
 export interface ScopeHours {
@@ -13,21 +14,18 @@ export interface ScopeHours {
 
 // Twenty minutes goes on a line as 0.33 hours.
 const ROUNDING = 0.006;
-const BY_THE_PIECE = phraseList(
-  'per|daily|apiece, a|each|every day|night|week|visit',
-);
+const BY_THE_PIECE = 'per|daily|apiece, a|each|every day|night|week|visit';
+const SUM_REACH = 6;
 
 /** The labor that a scope states, with crews multiplied out. Null if it gives no sum. */
 export function scopeHours(scope: string): ScopeHours | null {
-  const passage = readPassage(scope);
-  const { tokens } = passage;
-  const stated = laborIn(tokens, spokenFigures(passage));
-  if (stated.length === 0 || stated.some(labor => isByThePiece(tokens, labor)))
-    return null;
+  const tokens = tokenize(scope);
+  const stated = laborIn(tokens, figuresIn(tokens));
+  if (stated.length === 0 || stated.some(isByThePiece)) return null;
   const sum = { named: 0, least: 0, most: 0 };
   for (const labor of stated) {
-    if (restatesTheSum(tokens, labor, sum.named)) continue;
-    const cap = capOn(tokens, labor.figure)?.tag;
+    if (restatesTheSum(labor, sum.named)) continue;
+    const cap = capOn(labor.figure)?.tag;
     sum.named += labor.people * labor.most;
     sum.least += cap === 'most' ? 0 : labor.people * labor.least - ROUNDING;
     sum.most +=
@@ -37,27 +35,17 @@ export function scopeHours(scope: string): ScopeHours | null {
 }
 
 /** "3 hours a day", or "2 hours each" with no crew. */
-function isByThePiece(tokens: Tokens, { figure, people }: Labor): boolean {
-  const word = textAt(tokens, figure.to);
-  const match = BY_THE_PIECE.at(tokens, figure.to);
-  const perWorker =
-    people > 1 &&
-    (word === 'apiece' || hasAt(tokens, figure.to + 1, 'person worker man'));
-  return match ? !perWorker : word === 'each' && people === 1;
+function isByThePiece({ figure: { to }, people }: Labor): boolean {
+  const perWorker = people > 1 && ahead(to, 'apiece, * person|worker|man');
+  return ahead(to, BY_THE_PIECE)
+    ? !perWorker
+    : to.text === 'each' && people === 1;
 }
 
 /** "Two workers for 3 hours each, 6 hours in total". */
-function restatesTheSum(
-  tokens: Tokens,
-  { figure, most }: Labor,
-  sum: number,
-): boolean {
-  const around = tokens.slice(Math.max(0, figure.from - 4), figure.to + 2);
-  return (
-    most === sum &&
-    (textAt(tokens, figure.from - 1) === 'the' ||
-      around.some(token =>
-        /^(total\w*|all|altogether|man|labou?r|\()$/.test(token.text),
-      ))
-  );
-}
+const restatesTheSum = ({ figure, most }: Labor, sum: number): unknown =>
+  most === sum &&
+  (behind(figure.from, 'the') ||
+    walk(figure.to.next, 'prev', lengthOf(figure) + SUM_REACH).some(token =>
+      ahead(token, 'total*|all|altogether|man|labor|labour|('),
+    ));

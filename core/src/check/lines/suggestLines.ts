@@ -1,27 +1,31 @@
 import { LIMITS } from '../../limits';
-import { spanOf, type Tokens } from '../../quantities/tokens';
-import { readPassage, spokenFigures } from '../passage';
+import { figuresIn } from '../../quantities';
+import { tokenize } from '../../quantities/tokenize';
+import { spanOf } from '../../quantities/tokens';
+import { namedPrices } from '../namedPrices';
 import type { LineSuggestion } from '../types';
 import { decimal } from './decimal';
 import { laborIn, type Labor } from './labor';
 import { materialsIn } from './materials';
-import { namedPrices } from './namedPrices';
+import { basisOf } from './priceBasis';
 
 /** The lines that the note's own words suggest, in the note's order. */
 export function suggestLines(note: string): LineSuggestion[] {
-  const passage = readPassage(note);
-  const { tokens } = passage;
-  const figures = spokenFigures(passage);
+  const tokens = tokenize(note);
+  const figures = figuresIn(tokens);
   return [
-    ...laborIn(tokens, figures).flatMap(labor => laborLines(tokens, labor)),
-    ...materialsIn(note, tokens, figures),
-    ...namedPrices(tokens, figures)
-      .filter(price => price.basis === 'flat')
-      .map(({ span }): LineSuggestion => ({ kind: 'flatPrice', span })),
+    ...laborIn(tokens, figures).flatMap(laborLines),
+    ...materialsIn(note, figures),
+    ...namedPrices(figures)
+      .filter(price => basisOf(price) === 'flat')
+      .map((price): LineSuggestion => ({
+        kind: 'flatPrice',
+        span: spanOf(price),
+      })),
   ].sort((a, b) => a.span.start - b.span.start);
 }
 
-function laborLines(tokens: Tokens, labor: Labor): LineSuggestion[] {
+function laborLines(labor: Labor): LineSuggestion[] {
   const { people, most } = labor;
   const total = Number(decimal(people * most));
   const length = Math.ceil(total / LIMITS.hoursPerLine);
@@ -29,7 +33,7 @@ function laborLines(tokens: Tokens, labor: Labor): LineSuggestion[] {
   return [
     {
       kind: 'labor',
-      span: spanOf(tokens, labor),
+      span: spanOf(labor),
       hours: Array.from({ length }, (_, line) =>
         decimal(
           Math.min(LIMITS.hoursPerLine, total - line * LIMITS.hoursPerLine),

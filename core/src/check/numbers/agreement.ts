@@ -1,132 +1,104 @@
-import { MONTH_OF_YEAR } from '../../quantities/dates';
-import { textAt } from '../../quantities/tokens';
-import { dimensionOf } from '../../quantities/units';
-import { isPlural } from '../../quantities/wordClasses';
-import { wordList } from '../../quantities/wordSet';
-import { overlap } from '../terms';
-import type { Mention } from './mentions';
-import { valueKey } from './readings';
+import { MONTH } from '../../quantities/dates';
+import { ahead, behind } from '../../quantities/phrases';
+import { measures } from '../../quantities/units';
+import { isOneOf, wordGroups, wordList } from '../../quantities/words';
+import { sameKind, sameThing, weightOf, type Mention } from './mentions';
 
 // What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
 const SAID_FOR = new Set(
-  `yd=cu yd,yd=sq yd,mil=mm,mil=mL,mm=mm²,mil=mm²,°=°F,°=°C,lb=psi,square=m²,g=gal,g=gauge,gal=gpf,d=penny,d=day,K=kW,gal=gpm,L=L/min,day=night`
-    .split(',')
-    .flatMap(pair => [pair, pair.split('=').reverse().join('=')]),
+  'yd=cu yd,yd=sq yd,mil=mm,mil=mL,mm=mm²,mil=mm²,°=°F,°=°C,lb=psi,square=m²,g=gal,g=gauge,gal=gpf,d=penny,d=day,K=kW,gal=gpm,L=L/min,day=night'.split(
+    ',',
+  ),
 );
 
 const FILMS = wordList('plastic pol vapor liner film tpo epdm wear membran');
 
-export function sameUnit(one: Mention, other: Mention): boolean {
-  if (one.part.unit === other.part.unit) return true;
-  if (!one.part.unit || !other.part.unit) return false;
-  return (
-    SAID_FOR.has(`${one.part.unit}=${other.part.unit}`) &&
-    !isFilmGauge(one, other)
-  );
-}
+/** Whether a test holds for two mentions in either order. */
+export const eitherWay = (
+  one: Mention,
+  other: Mention,
+  test: (first: Mention, second: Mention) => unknown,
+): boolean => !!(test(one, other) || test(other, one));
 
-/** A film's "mil" is a thousandth of an inch. */
-const isFilmGauge = (one: Mention, other: Mention): boolean =>
-  [one.part.unit, other.part.unit].includes('mil') &&
-  one.part.value < 100 &&
-  (textAt(one.passage.tokens, one.part.to - 1) === 'mils' ||
-    FILMS.some(term => one.context().has(term) || other.context().has(term)));
+export const sameUnit = (one: Mention, other: Mention): boolean =>
+  one.unit === other.unit || eitherWay(one, other, isSaidFor);
+
+const isSaidFor = (short: Mention, full: Mention): unknown =>
+  short.unit &&
+  full.unit &&
+  SAID_FOR.has(short.unit + '=' + full.unit) &&
+  // A film's "mil" is a thousandth of an inch.
+  !(
+    short.unit === 'mil' &&
+    short.value < 100 &&
+    (behind(short.to, 'mils') ||
+      FILMS.some(term => weightOf(short, term) + weightOf(full, term)))
+  );
 
 /** Whether the draft's unit is the note's, or one that the note left unsaid. */
-export function unitsAgree(said: Mention, wrote: Mention): boolean {
-  if (sameUnit(said, wrote)) return true;
-  if (said.part.borrowedUnit || wrote.part.borrowedUnit) return true;
-  if (said.part.unit && wrote.part.unit) return false;
-  const [bare, measured] = said.part.unit ? [wrote, said] : [said, wrote];
-  return !(bare.counts && isExtent(measured));
-}
+export const unitsAgree = (said: Mention, wrote: Mention): boolean =>
+  sameUnit(said, wrote) ||
+  eitherWay(
+    said,
+    wrote,
+    (bare, measured) =>
+      bare.borrows || !(bare.unit || (bare.counts && isExtent(measured))),
+  );
 
 /** "Forty feet of fence" says how much, where "a 40-foot ladder" says which. */
-function isExtent({ passage, part }: Mention): boolean {
-  const dimension = dimensionOf(part.unit);
-  if (!dimension || dimension === 'pack' || dimension === 'layer') return false;
-  return (
-    dimension === 'duration' ||
-    (textAt(passage.tokens, part.to) === 'of' &&
-      isPlural(textAt(passage.tokens, part.to - 1)))
-  );
-}
+const isExtent = ({ unit, to }: Mention): unknown =>
+  measures(unit, 'time') ||
+  (measures(unit, 'length area volume weight rating') &&
+    ahead(to, 'PLURAL _ of'));
 
 /** Whether a second mention of a value says the same thing again. */
-export function restates(one: Mention, other: Mention): boolean {
+export const restates = (one: Mention, other: Mention): boolean => {
   if (!unitsAgree(one, other)) return false;
-  if (one.part.unit && other.part.unit) return sameUnit(one, other);
-  if (
-    overlap(one.thing, other.thing) > 0 &&
-    one.figure.kind === other.figure.kind
-  )
-    return true;
-  if (one.part.unit === MONTH_OF_YEAR || other.part.unit === MONTH_OF_YEAR)
-    return one.figure.parts.length > 1 && other.figure.parts.length > 1;
-  const names = [one, other].some(
-    ({ figure }) => figure.kind === 'label' || figure.kind === 'ordinal',
-  );
-  if (
-    names &&
-    [one, other].some(({ part }) => dimensionOf(part.unit)) &&
-    !sameUnit(one, other)
-  )
-    return false;
-  if ((one.figure.kind === 'size') !== (other.figure.kind === 'size'))
-    return false;
+  if (one.unit && other.unit) return sameUnit(one, other);
   return (
-    !(one.counts || other.counts) ||
-    (one.figure.kind === other.figure.kind && sameUnit(one, other))
+    (sameThing(one, other) && sameKind(one, other)) ||
+    !eitherWay(
+      one,
+      other,
+      ({ unit, kind, counts }, second) =>
+        (unit === MONTH
+          ? !second.figure.parts[1]
+          : kind === 'size' && second.kind !== kind && second.unit !== MONTH) ||
+        (isOneOf(kind, 'label ordinal') && measures(second.unit)) ||
+        (counts && (second.kind !== kind || second.unit)),
+    )
   );
-}
+};
 
-const EXACT_MULTIPLES = new Map<string | null, [number, string]>([
-  ['min', [1, 'min']],
-  ['hr', [60, 'min']],
-  ['day', [1, 'day']],
-  ['week', [7, 'day']],
-  ['in', [1, 'in']],
-  ['ft', [12, 'in']],
-  ['mm', [1, 'mm']],
-  ['cm', [10, 'mm']],
-  ['m', [1000, 'mm']],
-]);
+// Units that convert exactly, each as a multiple of the smallest.
+const EXACT_MULTIPLES: Record<string, number>[] = [
+  { min: 1, hr: 60 },
+  { day: 1, week: 7 },
+  { in: 1, ft: 12 },
+  { mm: 1, cm: 10, m: 1000 },
+];
 
-/** Equal for "half an hour" and "30 minutes". Null for a unit with no exact multiple. */
-export function inSmallestUnit({ part }: Mention): string | null {
-  const multiple = EXACT_MULTIPLES.get(part.unit);
-  return multiple
-    ? `${valueKey(part.value * multiple[0])} ${multiple[1]}`
-    : null;
-}
+/** Equal for "half an hour" and "30 minutes". Empty for a unit with no exact multiple. */
+export const inSmallestUnit = ({ value, unit }: Mention): string =>
+  EXACT_MULTIPLES.flatMap(({ [unit]: times }, system) =>
+    times ? system + (value * times).toFixed(3) : [],
+  ).join();
 
-const RIVAL_SYSTEMS = [
-  [wordList('in ft yd'), wordList('mm cm m')],
-  [wordList('gal qt'), wordList('L mL')],
-  [wordList('psi'), wordList('bar kPa')],
-  [wordList('lb'), wordList('kg')],
-  [wordList('°F'), wordList('°C')],
-].flatMap(systems => [systems, [...systems].reverse()]);
+// Each system is followed by its rival.
+const SYSTEMS = wordGroups(
+  'in|ft|yd mm|cm|m gal|qt L|mL psi bar|kPa lb kg °F °C',
+);
 
 /** Whether the draft gave a bare number a unit from a system that the note doesn't use. */
-export function isForeignUnit(
-  said: Mention,
-  wrote: Mention,
-  noteUnits: ReadonlySet<string | null>,
-): boolean {
-  const { unit, value } = wrote.part;
+export const isForeignUnit = (
+  { unit, value }: Mention,
+  noteUnits: Set<string>,
+): unknown => {
+  const own = SYSTEMS.findIndex(units => units.includes(unit));
+  const used = (system: number): unknown =>
+    SYSTEMS[system]?.some(each => noteUnits.has(each));
   // Metric trades still buy timber and fittings by the inch, and others post sizes in millimetres.
-  if (
-    said.part.unit ||
-    !unit ||
-    (unit === 'mm'
-      ? value >= 50
-      : (unit === 'in' || unit === 'ft') && value <= 12)
-  )
-    return false;
-  const used = (system: string[] = []): boolean =>
-    system.some(each => noteUnits.has(each));
-  return RIVAL_SYSTEMS.some(
-    ([own, rival]) => own?.includes(unit) && !used(own) && used(rival),
-  );
-}
+  const common =
+    unit === 'mm' ? value >= 50 : isOneOf(unit, 'in ft') && value <= 12;
+  return own >= 0 && !common && !used(own) && used(own + (own % 2 ? -1 : 1));
+};

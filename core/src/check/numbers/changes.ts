@@ -1,66 +1,54 @@
-import { hasAt } from '../../quantities/tokens';
+import { POSSIBLE } from '../../quantities/certainty';
+import { isWhole, ratioOf } from '../../quantities/figure';
+import { ahead } from '../../quantities/phrases';
 import { sameUnit } from './agreement';
 import { isJustOne } from './leftovers';
-import { affinity, isFirm, type DraftMention, type Mention } from './mentions';
-import { likeness } from './pairing';
+import { affinity, isNamed, sameKind, type Mention } from './mentions';
+import { likeness, type Scorer } from './pairing';
 
-const ALIKE_ENOUGH = 3;
-const AFFINITY = { sameSubject: 1, sameThing: 4 };
+const ALIKE_ENOUGH = 4;
+const BENEFIT_OF_DOUBT = 3;
+const SAME_SUBJECT = 1;
+const SAME_THING = 4;
 const FARTHEST_RATIO = 2.5;
 
-/** How surely the draft's number is the note's with another value, or null if it is not. */
-export function changes(said: Mention, wrote: DraftMention): number | null {
-  const takenBack = said.figure.corrects?.parts.some(
-    part => part.value === wrote.part.value,
+/** How surely the draft's number is the note's with another value. */
+export const changes: Scorer = (said, wrote) => {
+  const takenBack = said.figure.slip?.parts.some(
+    part => part.value === wrote.value,
   );
-  if (
-    said.price &&
-    Math.max(
-      said.part.value / wrote.part.value,
-      wrote.part.value / said.part.value,
-    ) > FARTHEST_RATIO
-  )
-    return null;
   const mayStandAlone =
-    said.price?.certainty === 'possible' || isJustOne(said) || isJustOne(wrote);
+    said.price === POSSIBLE || isJustOne(said) || isJustOne(wrote);
   if (
-    mayStandAlone &&
-    !takenBack &&
-    affinity(said, wrote) < AFFINITY.sameSubject
+    (said.price && ratioOf(said, wrote) > FARTHEST_RATIO) ||
+    (mayStandAlone && !takenBack && affinity(said, wrote) < SAME_SUBJECT)
   )
-    return null;
+    return 0;
   // A note's "in five twelve" or "at 3.6" may be a label, a time or a length.
   const couldBeAnything =
-    !said.part.unit &&
+    !said.unit &&
     !said.counts &&
-    (said.thing.length === 0 ||
-      !Number.isInteger(said.part.value) ||
-      wrote.figure.kind !== 'amount');
+    !(isNamed(said) && isWhole(said) && wrote.kind === 'amount');
   const score =
-    likeness(said, wrote) + (takenBack || couldBeAnything ? ALIKE_ENOUGH : 0);
-  return score >= ALIKE_ENOUGH ? score : null;
-}
+    likeness(said, wrote) +
+    (takenBack || couldBeAnything ? BENEFIT_OF_DOUBT : 0);
+  return score < ALIKE_ENOUGH ? 0 : score;
+};
 
 /** Whether a number that the draft has already used now stands in another's place. */
 export const displaces = (
   said: Mention,
-  wrote: DraftMention,
+  wrote: Mention,
   source: Mention,
-): boolean =>
-  likeness(said, wrote) > likeness(source, wrote) + AFFINITY.sameSubject;
+): boolean => likeness(said, wrote) > likeness(source, wrote) + SAME_SUBJECT;
 
 /** How surely a number left over in the draft is about something that the note counted otherwise. */
-export function contradicts(said: Mention, wrote: DraftMention): number | null {
-  const counted =
-    isFirm(said) || hasAt(said.passage.tokens, said.figure.from, 'both twice');
-  if (
-    !counted ||
-    !sameUnit(said, wrote) ||
-    said.figure.kind !== wrote.figure.kind
-  )
-    return null;
-  const subject = affinity(said, wrote);
-  return subject >= (wrote.counts ? AFFINITY.sameThing : AFFINITY.sameSubject)
-    ? subject
-    : null;
-}
+export const contradicts: Scorer = (said, wrote) => {
+  const subject =
+    (said.firm || ahead(said.from, 'both|twice')) &&
+    sameUnit(said, wrote) &&
+    sameKind(said, wrote)
+      ? affinity(said, wrote)
+      : 0;
+  return subject < (wrote.counts ? SAME_THING : SAME_SUBJECT) ? 0 : subject;
+};

@@ -1,126 +1,148 @@
+import { LIKELY } from '../../quantities/certainty';
 import type { Figure } from '../../quantities/figure';
-import { SOUNDALIKES } from '../../quantities/numberWords';
-import { spanOf, textAt, type Run } from '../../quantities/tokens';
-import { isOneOf } from '../../quantities/wordSet';
+import { isEvidentPrice, withItsRate } from '../../quantities/prices';
+import { positionOf, type Token } from '../../quantities/tokens';
+import { isOneOf } from '../../quantities/words';
 import { checkCaps } from '../boundaries/checkCaps';
+import { distinct, groupBy, indexBy, nearby } from '../lists';
+import type { FindingKind } from '../types';
+import type { Verdicts } from '../verdicts';
+import { inSmallestUnit, isForeignUnit } from './agreement';
+import { changes, contradicts, displaces } from './changes';
 import {
-  draftSpan,
-  figuresOf,
-  spokenFigures,
-  type DraftPassage,
-  type Passage,
-} from '../passage';
-import type { Finding, FindingKind, Kept, Verdicts } from '../types';
-import { compare } from './compare';
-import { dropped, invented } from './leftovers';
+  addsNothing,
+  dropped,
+  invented,
+  isCoveredBy,
+  repeats,
+} from './leftovers';
+import type { Mention } from './mentions';
 import {
-  isFirm,
-  mentionsIn,
-  type DraftMention,
-  type Mention,
-} from './mentions';
-import type { Pair } from './pairing';
+  keeps,
+  likeness,
+  pairEqualValues,
+  pairUp,
+  type Pair,
+  type Scorer,
+} from './pairing';
 import { priceTest } from './priceTest';
-import { chooserFor } from './readings';
+import { findSwaps } from './swaps';
 
-interface Fault extends Partial<Pair> {
-  kind: FindingKind;
-}
+/** Accounts for every number of the note and of the draft, surest matches first. */
+export const checkNumbers = (
+  spoken: Mention[],
+  written: Mention[],
+  note: Token[],
+  draft: Token[],
+  verdicts: Verdicts,
+): void => {
+  const prices = written.filter(priceTest(spoken));
+  const settled = new Set(prices);
+  const said = spoken.filter(mention => mention.price < LIKELY);
+  const wrote = written.filter(mention => !settled.has(mention));
+  const settle = (pairs: Pair[]): Pair[] =>
+    pairs.filter(([one, other]) => settled.add(one).add(other));
+  const open = (mentions: Mention[]): Mention[] =>
+    mentions.filter(mention => mention.firm && !settled.has(mention));
+  const owed = (): Mention[] =>
+    open(said).filter(({ figure, price }) => !isEvidentPrice(figure, price));
+  const strays = (): Mention[] =>
+    open(wrote).filter(mention => !addsNothing(mention));
 
-const RECENT_SPANS = 8;
-
-export function checkNumbers(note: Passage, draft: DraftPassage[]): Verdicts {
-  const { said, wrote } = readTogether(note, draft);
-  const isPrice = priceTest(said);
-  const mayBeAQuantity = ({ price }: Mention): boolean =>
-    !isOneOf(price?.certainty, 'plain likely');
-  const result = compare(
-    said.filter(mayBeAQuantity),
-    wrote.filter(mention => !isPrice(mention)),
+  const noteUnits = new Set(said.map(mention => mention.unit));
+  const equal = settle(
+    pairEqualValues(said, wrote, (one, other, rivals) =>
+      !one.unit && isForeignUnit(other, noteUnits)
+        ? 0
+        : keeps(one, other, rivals),
+    ),
+  );
+  const converted = settle(
+    pairEqualValues(
+      owed().filter(inSmallestUnit),
+      open(wrote),
+      likeness,
+      inSmallestUnit,
+    ),
   );
 
-  const faults: Fault[] = [];
-  for (const mention of wrote.filter(isPrice))
-    faults.push({ kind: 'price', wrote: mention });
-  for (const kind of ['swapped', 'changed', 'unit'] as const) {
-    for (const pair of result[kind]) faults.push({ kind, ...pair });
-  }
-  for (const mention of dropped(result.onlySaid, draft))
-    faults.push({ kind: 'dropped', said: mention });
-  for (const mention of invented(result.onlyWritten, note))
-    faults.push({ kind: 'invented', wrote: mention });
-
-  const faulted = new Set(faults.map(fault => fault.said?.figure));
-  const keptWhole = result.kept.filter(pair => !faulted.has(pair.said.figure));
-  const caps = checkCaps(note, keptWhole);
-  return {
-    findings: faults.map(toFinding).concat(caps.findings),
-    kept: keptQuantities(keptWhole).concat(caps.kept),
-  };
-}
-
-/** Reads each text's ambiguous words in the light of the other. */
-function readTogether(
-  note: Passage,
-  draft: DraftPassage[],
-): { said: Mention[]; wrote: DraftMention[] } {
-  const figures = spokenFigures(
-    note,
-    chooserFor(draft.map(field => figuresOf(field))),
+  const withValue = indexBy(equal, ([one]) => one.key);
+  /** A pair of the same value that a mention says over again. */
+  const echoed = (
+    mention: Mention,
+    saysAgain: (mention: Mention, pair: Pair) => unknown,
+  ): Pair | undefined =>
+    nearby(withValue(mention.key), positionOf(mention)).find(pair =>
+      saysAgain(mention, pair),
+    );
+  const sources = new Map(
+    open(wrote).map(mention => [mention, echoed(mention, repeats)?.[0]]),
   );
-  const asInNote = chooserFor([figures]);
-  const wrote: DraftMention[] = [];
-  for (const field of draft) {
-    // A draft is not dictated, so its "to" and "for" count only as copies of the note's.
-    const written = figuresOf(field, asInNote)
-      .filter(
-        figure =>
-          !(
-            figure.tentative &&
-            SOUNDALIKES.has(textAt(field.tokens, figure.from))
-          ),
-      )
-      .map(figure =>
-        SOUNDALIKES.has(textAt(field.tokens, figure.from))
-          ? { ...figure, tentative: true }
-          : figure,
-      );
-    for (const mention of mentionsIn(field, written)) wrote.push(mention);
-  }
-  return { said: mentionsIn(note, figures), wrote };
-}
-
-function keptQuantities(pairs: Pair[]): Kept[] {
-  const kept = new Map<Figure, Kept>();
-  for (const { said, wrote } of pairs) {
-    if (said.figure.retracted || !(isFirm(said) || isFirm(wrote))) continue;
-    const entry: Kept = kept.get(said.figure) ?? {
-      kind: 'quantity',
-      note: spanOf(said.passage.tokens, said.figure),
-      draft: [],
+  const unlessARepeat =
+    (scoreOf: Scorer): Scorer =>
+    (one, other) => {
+      const source = sources.get(other);
+      return !source || displaces(one, other, source) ? scoreOf(one, other) : 0;
     };
-    const span = draftSpan(wrote.passage, wrote.figure);
-    // The sides of one size share a span.
-    if (
-      !entry.draft
-        .slice(-RECENT_SPANS)
-        .some(
-          ({ field, start }) => field === span.field && start === span.start,
-        )
-    )
-      entry.draft.push(span);
-    kept.set(said.figure, entry);
+  const otherUnit = settle(
+    pairEqualValues(owed(), open(wrote), unlessARepeat(likeness)),
+  );
+  const swapped = findSwaps(
+    [...equal, ...otherUnit].filter(([one, other]) => one.firm && other.firm),
+  );
+  const revived = equal.flatMap(([one, other]) =>
+    one.figure.retracted && other.firm ? other : [],
+  );
+  const changed = settle(
+    pairUp(open(said), [...open(wrote), ...revived], unlessARepeat(changes)),
+  );
+  const again = settle(
+    [
+      ...owed().map(mention => [mention, echoed(mention, isCoveredBy)?.[1]]),
+      ...open(wrote).map(mention => [sources.get(mention), mention]),
+    ].filter((pair): pair is Pair => pair.every(Boolean)),
+  );
+  // A number may be right in one field and wrong in another.
+  const keptAs = new Map(equal);
+  const contradicted = settle(
+    pairUp(said, strays(), (one, other) =>
+      keptAs.get(one)?.from.all === other.from.all
+        ? 0
+        : contradicts(one, other),
+    ),
+  );
+
+  const faulted = new Set<Figure | undefined>();
+  const fault = (kind: FindingKind, one?: Mention, other?: Mention): void => {
+    faulted.add(one?.figure);
+    verdicts.fault(kind, one, other?.price ? withItsRate(other) : other);
+  };
+  const moved = new Map(swapped);
+  for (const price of prices) fault('price', undefined, price);
+  for (const pair of swapped) fault('swapped', ...pair);
+  for (const pair of [...changed, ...contradicted]) fault('changed', ...pair);
+  for (const [one, other] of otherUnit) {
+    if (!moved.has(one))
+      fault(isOneOf(one.kind, 'time label') ? 'changed' : 'unit', one, other);
   }
-  return [...kept.values()];
-}
+  for (const one of dropped(owed(), draft)) fault('dropped', one);
+  for (const other of invented(strays(), note))
+    fault('invented', undefined, other);
 
-const toFinding = ({ kind, said, wrote }: Fault): Finding => ({
-  kind,
-  note: said ? spanOf(said.passage.tokens, said.figure) : null,
-  draft: wrote ? draftSpan(wrote.passage, withItsRate(wrote)) : null,
-});
-
-const withItsRate = ({ figure, price }: Mention): Run => ({
-  from: figure.from,
-  to: price?.to ?? figure.to,
-});
+  const kept = [...equal, ...converted, ...again].filter(
+    ([{ figure, firm }, other]) =>
+      !faulted.has(figure) && !figure.retracted && (firm || other.firm),
+  );
+  groupBy(kept, ([one]) => one.figure).forEach((pairs, figure) =>
+    verdicts.keep(
+      'quantity',
+      figure,
+      // The sides of one size share a span.
+      distinct(
+        pairs.map(pair => pair[1]),
+        other => other.figure,
+      ),
+    ),
+  );
+  checkCaps(kept, note, verdicts);
+};

@@ -1,154 +1,96 @@
-import { findPhrases, phraseList } from '../../quantities/phrases';
-import { hasAt, textAt } from '../../quantities/tokens';
-import { dimensionOf } from '../../quantities/units';
-import { wordSet } from '../../quantities/wordSet';
-import { termsIn, type Passage } from '../passage';
-import { overlap } from '../terms';
+import { ahead, around, behind, findPhrases } from '../../quantities/phrases';
+import { lengthOf, type Token } from '../../quantities/tokens';
+import { measures } from '../../quantities/units';
+import { termsIn } from '../terms';
 import { restates, unitsAgree } from './agreement';
-import type { DraftMention, Mention } from './mentions';
+import {
+  isNamed,
+  sameKind,
+  sameThing,
+  weightOf,
+  type Mention,
+} from './mentions';
 import { plausible, type Pair } from './pairing';
 
-const SINGLES_OUT = wordSet('a an another the this that');
-const SHARES = wordSet('each both apiece');
-const SPANS_OF_DAYS = phraseList('weekend+|wknd|weekday+, m f');
-const NAME_REACH = 5;
-const ENUMERATION_REACH = 16;
+const refersBack = (mention: Mention): unknown =>
+  behind(mention.from, 'the|those|these|all|that');
 
 /** Whether a number that the note says twice needs saying only once. */
-export function isCoveredBy(mention: Mention, { said, wrote }: Pair): boolean {
-  if (!restates(mention, wrote) || !restates(mention, said)) return false;
-  if (mention.part.unit && !wrote.part.unit) return false;
-  if (mention.figure.kind !== said.figure.kind && mention.part.value < 100)
-    return false;
-  if (
-    mention.thing.length === 0 ||
-    said.thing.length === 0 ||
-    overlap(mention.thing, said.thing) > 0
-  )
-    return true;
-  if (
-    hasAt(
-      mention.passage.tokens,
-      mention.figure.from - 1,
-      'the those these all that',
-    )
-  )
-    return true;
-  // "Two coats on the walls and ceiling".
-  const following = wrote.passage.tokens.slice(
-    wrote.figure.to,
-    wrote.figure.to + NAME_REACH,
-  );
-  return (
-    following.some(token => SHARES.has(token.text)) ||
+export const isCoveredBy = (mention: Mention, [said, wrote]: Pair): unknown =>
+  restates(mention, wrote) &&
+  restates(mention, said) &&
+  (wrote.unit || !mention.unit) &&
+  (sameKind(mention, said) || mention.value > 99) &&
+  (!isNamed(mention) ||
+    !isNamed(said) ||
+    sameThing(mention, said) ||
+    refersBack(mention) ||
+    ahead(wrote.to, '!STOP?4 each|both|apiece') ||
+    // "Two coats on the walls and ceiling".
     (!mention.counts &&
-      mention.thing.some(term => wrote.context().has(term)) &&
-      textAt(mention.passage.tokens, mention.figure.to) !== 'of')
-  );
-}
+      mention.thing.some(term => weightOf(wrote, term)) &&
+      ahead(mention.to, '!of')));
 
 /** Whether a draft's second mention of a number is about the same thing as its first. */
-export function repeats(mention: DraftMention, { said, wrote }: Pair): boolean {
-  if (!plausible(said, mention) || !unitsAgree(wrote, mention)) return false;
-  if (
-    wrote.counts &&
-    dimensionOf(mention.part.unit) &&
-    dimensionOf(mention.part.unit) !== 'pack'
-  )
-    return false;
-  const countsAnotherThing =
-    mention.counts &&
-    wrote.counts &&
-    mention.passage === wrote.passage &&
-    mention.thing.length > 0 &&
-    overlap(mention.thing, [...said.thing, ...wrote.thing]) === 0 &&
-    !hasAt(
-      mention.passage.tokens,
-      mention.figure.from - 1,
-      'the those these all',
-    ) &&
-    said.thing.length > 0;
+export const repeats = (mention: Mention, [said, wrote]: Pair): unknown => {
+  const { unit } = mention;
+  const isOfAnotherThing = unit
+    ? measures(unit) && !measures(unit, 'pack')
+    : mention.counts &&
+      mention.from.all === wrote.from.all &&
+      isNamed(mention) &&
+      isNamed(said) &&
+      !sameThing(mention, said) &&
+      !sameThing(mention, wrote) &&
+      !refersBack(mention);
   return (
-    !countsAnotherThing && (restates(said, mention) || restates(wrote, mention))
+    plausible(said, mention) &&
+    unitsAgree(wrote, mention) &&
+    !(wrote.counts && isOfAnotherThing) &&
+    (restates(said, mention) || restates(wrote, mention))
   );
-}
+};
 
 /** "One valve" says no more than "a valve". */
-export const isJustOne = ({ part, figure }: Mention): boolean =>
-  part.value === 1 &&
-  figure.kind === 'amount' &&
-  (!part.unit || dimensionOf(part.unit) === 'pack');
-
-/** The terms that a text names as single things: "a glass shelf". */
-const singleThings = (passages: Passage[]): Set<string> =>
-  new Set(
-    passages.flatMap(passage =>
-      passage.tokens.flatMap((token, at) => {
-        if (!SINGLES_OUT.has(token.text)) return [];
-        const named = passage.tokens.slice(at + 1, at + 1 + NAME_REACH);
-        const plural = named.findIndex(each => /[^s]s$/.test(each.text));
-        return termsIn(passage, {
-          from: at + 1,
-          to: at + 1 + (plural < 0 ? NAME_REACH : plural - 1),
-        });
-      }),
-    ),
-  );
+export const isJustOne = ({ value, kind, unit }: Mention): boolean =>
+  value === 1 && kind === 'amount' && (!unit || measures(unit, 'pack'));
 
 /** A number that a writer adds for the grammar's sake: "the two rooms", "a second visit". */
-function onlyRefersBack({ figure, part, passage }: DraftMention): boolean {
-  if (part.value === 1 && part.unit === 'coat' && figure.to - figure.from > 2)
-    return true;
-  if (figure.kind === 'ordinal') {
-    const enumerates = passage.tokens
-      .slice(Math.max(0, figure.from - ENUMERATION_REACH), figure.from)
-      .some(token => token.text === 'first');
+export const addsNothing = (mention: Mention): unknown => {
+  const { value, unit, from, to } = mention;
+  if (mention.kind === 'ordinal')
     return (
-      enumerates ||
-      (part.value === 2 &&
-        textAt(passage.tokens, figure.from - 1) === 'a' &&
-        textAt(passage.tokens, figure.to) !== 'coat')
+      behind(from, 'first *|PAUSE?9') ||
+      (value === 2 && around(mention, 'a _ !coat'))
     );
-  }
   return (
-    part.value === 2 &&
-    !part.unit &&
-    figure.kind === 'amount' &&
-    hasAt(passage.tokens, figure.from - 1, 'the these') &&
-    passage.tokens[figure.to]?.gap !== 'hyphen' &&
-    passage.field !== 'scope'
+    isJustOne(mention) ||
+    (value === 1 && unit === 'coat' && lengthOf(mention) > 2) ||
+    (behind(to, 'the|these two|2') && to.gap !== '-' && from.field !== 'scope')
   );
-}
-
-export const addsNothing = (mention: DraftMention): boolean =>
-  isJustOne(mention) || onlyRefersBack(mention);
+};
 
 /** Of the numbers that only the note has, those that a reader would miss. */
-export function dropped(onlySaid: Mention[], draft: Passage[]): Mention[] {
-  if (onlySaid.length === 0) return [];
-  const singles = singleThings(onlySaid.some(isJustOne) ? draft : []);
-  return onlySaid.filter(mention => {
-    const { figure, part, thing } = mention;
-    // A weekday is as often chatter, and the 0 of a "3-0" door goes unsaid.
-    if (
-      figure.kind === 'weekday' ||
-      (part.value === 0 && figure.parts.length > 1)
-    )
-      return false;
-    if (!isJustOne(mention) || part.unit) return true;
-    return thing.length > 0 && !thing.some(term => singles.has(term));
-  });
-}
+export const dropped = (onlySaid: Mention[], draft: Token[]): Mention[] => {
+  let singles: Set<string> | undefined;
+  // The draft names it as a single thing: "a glass shelf".
+  const isSingle = (term: string): boolean =>
+    (singles ??= new Set(
+      findPhrases(draft, 'a|an|another|the|this|that')
+        .flatMap(({ to }) => ahead(to, '[!PLURAL?5] !PLURAL') ?? [])
+        .flatMap(termsIn),
+    )).has(term);
+  return onlySaid.filter(mention =>
+    isJustOne(mention) && !mention.unit
+      ? isNamed(mention) && !mention.thing.some(isSingle)
+      : // A weekday is as often chatter, and the 0 of a "3-0" door goes unsaid.
+        mention.kind !== 'weekday' &&
+        (mention.value || !mention.figure.parts[1]),
+  );
+};
 
 /** Of the numbers that only the draft has, those that the note gives no ground for. */
-export function invented(
-  onlyWritten: DraftMention[],
-  note: Passage,
-): DraftMention[] {
-  const spansDays =
-    onlyWritten.length > 0 &&
-    findPhrases(SPANS_OF_DAYS, note.tokens).length > 0;
-  return onlyWritten.filter(
-    mention => !(spansDays && mention.figure.kind === 'weekday'),
-  );
-}
+export const invented = (onlyWritten: Mention[], note: Token[]): Mention[] =>
+  onlyWritten[0] && findPhrases(note, 'weekend+|wknd|weekday+, m f')[0]
+    ? onlyWritten.filter(mention => mention.kind !== 'weekday')
+    : onlyWritten;

@@ -1,86 +1,56 @@
-import { isApiece } from '../../quantities/prices';
-import { hasAt, textAt } from '../../quantities/tokens';
-import { dimensionOf, readUnitName } from '../../quantities/units';
-import { isOneOf, wordSet } from '../../quantities/wordSet';
-import { isFirm, type DraftMention, type Mention } from './mentions';
-import { keyOf } from './pairing';
+import { LIKELY, PLAIN, POSSIBLE } from '../../quantities/certainty';
+import { around, behind } from '../../quantities/phrases';
+import { isRate, rateAfter } from '../../quantities/prices';
+import { measures } from '../../quantities/units';
+import { isNamed, type Mention } from './mentions';
 
-const LEADS_TO_A_SUM = wordSet(
-  'for at ( : , — - about approximately around roughly',
-);
+const LEADS_TO_A_SUM = 'for|at|PAUSE|about|approximately|around|roughly';
 const SMALLEST_SUM = 20;
 const SMALLEST_RATE = 5;
 
 /** A draft's number is a price if it is plainly money, or is the price that the note named. */
-export function priceTest(said: Mention[]): (wrote: DraftMention) => boolean {
-  const named = new Map(
-    said
-      .filter(mention => mention.price)
-      .map(mention => [keyOf(mention), mention.price?.certainty]),
-  );
-  const quantities = new Set(
-    said.filter(mention => !mention.price && isFirm(mention)).map(keyOf),
-  );
-  const weighs = said.some(mention => mention.part.unit === 'lb');
-  return wrote => {
-    const written = wrote.price?.certainty;
-    if (written === 'plain') return true;
-    const spoken = named.get(keyOf(wrote));
-    if (quantities.has(keyOf(wrote)))
-      return spoken !== undefined && isRate(wrote);
-    if (!spoken)
-      return (
-        isRate(wrote) &&
-        (written === 'likely' || leadOf(wrote) === 'at') &&
-        !wrote.part.unit
-      );
-    if (spoken === 'plain' || spoken === 'likely')
-      return isBare(wrote) || written !== undefined;
-    return !(wrote.part.unit && weighs) && bearsOutAPrice(wrote, spoken);
-  };
-}
-
-/** Whether the draft treats as money a number that the note may have meant as a price. */
-function bearsOutAPrice(
-  wrote: DraftMention,
-  spoken: 'possible' | 'unexplained',
-): boolean {
-  const lead = leadOf(wrote);
-  if (wrote.part.value < SMALLEST_SUM) {
-    const per =
-      readUnitName(wrote.passage.tokens, wrote.figure.to + 1)?.unit ?? null;
-    return (
-      isRate(wrote) &&
-      wrote.part.value >= SMALLEST_RATE &&
-      isOneOf(lead, 'at is') &&
-      (isOneOf(dimensionOf(per), 'length area duration') ||
-        (lead === 'at' &&
-          !wrote.part.unit &&
-          hasAt(wrote.passage.tokens, wrote.figure.to, 'each apiece')))
-    );
+export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
+  const named = new Map<number, number>();
+  const quantities = new Set<number>();
+  for (const { key, price, firm } of said) {
+    if (price) named.set(key, price);
+    else if (firm) quantities.add(key);
   }
-  if (isRate(wrote) || wrote.price?.certainty === 'likely') return true;
-  return (
-    isBare(wrote) &&
-    (wrote.price?.certainty === 'possible' ||
-      lead === 'for' ||
-      (spoken === 'possible' && LEADS_TO_A_SUM.has(lead)))
-  );
-}
+  const weighs = said.some(mention => mention.unit === 'lb');
 
-const leadOf = ({ passage, figure }: Mention): string =>
-  textAt(passage.tokens, figure.from - 1);
+  return wrote => {
+    const { key, price, unit, value, from } = wrote;
+    const spoken = named.get(key);
+    const rate = price && isRate(wrote);
+    if (price === PLAIN) return true;
+    if (quantities.has(key)) return spoken && rate;
+    if (!spoken)
+      return rate && !unit && (price === LIKELY || behind(from, 'at'));
 
-const isRate = ({ price, figure, passage }: Mention): boolean =>
-  price !== null && (price.to > figure.to || isApiece(passage.tokens, figure));
+    // A number of nothing, or of pounds.
+    const bare =
+      wrote.kind === 'amount' &&
+      wrote.firm &&
+      (!unit || unit === 'lb') &&
+      !isNamed(wrote);
+    if (spoken > POSSIBLE) return bare || price;
 
-/** A number of nothing, or of pounds. */
-function isBare(mention: Mention): boolean {
-  const { figure, part, thing } = mention;
-  return (
-    figure.kind === 'amount' &&
-    isFirm(mention) &&
-    (part.unit ?? 'lb') === 'lb' &&
-    thing.length === 0
-  );
-}
+    // The note may have meant a price, so it depends on how the draft treats the number.
+    if (unit && weighs) return false;
+    if (value < SMALLEST_SUM)
+      return (
+        rate &&
+        value >= SMALLEST_RATE &&
+        (measures(rateAfter(wrote)?.tag ?? '', 'length area time')
+          ? behind(from, 'at|is')
+          : !unit && around(wrote, 'at _ each|apiece'))
+      );
+    return (
+      rate ||
+      price === LIKELY ||
+      (bare &&
+        (price === POSSIBLE ||
+          behind(from, spoken === POSSIBLE ? LEADS_TO_A_SUM : 'for')))
+    );
+  };
+};
