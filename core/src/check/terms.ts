@@ -29,7 +29,7 @@ const meaningOf = (word: string): string => {
 
 /** What a word is about, alike across its forms and synonyms. Empty for a word that says nothing. */
 export const termOf = (token: Token): string =>
-  token.kind !== 'word' || isGrammarWord(token) || EMPTY_WORDS.has(token.text)
+  !token.word || isGrammarWord(token) || EMPTY_WORDS.has(token.text)
     ? ''
     : meaningOf(token.text);
 

@@ -1,29 +1,26 @@
 // Trade phrases that only share the words of a topic.
 const HARMLESS = `
-liable to fail|leak|crack|break|fall|collapse|rot|freeze|flood|split|come|give|burst|trip|overheat
+liable to fail|leak|crack|break|fall|collapse|rot|freeze|flood|burst|trip
 is|are bound to|up
 claims adjuster|that
-tenant|resident|neighbor|neighbour claims
+tenant|resident|neighbor claims
 having|local jurisdiction
-as is typical|common|usual|standard|required
+as is typical|common|usual|required
 for free flow|movement|drainage|air|standing
-battery|batteries|capacitor|system|unit has|have|had|hold+|with no charge`;
+battery+|capacitor|system|unit has|have|had|hold+|with no charge`;
 
 /** What a draft may say only if the note raised it, by topic. */
 export const FORMAL_WORDING = {
   liability: `
-liable|disclaim+|disclaimer|liability|liabilities|negligence|indemnify|indemnifies|indemnity|indemnification|claims
-hold~|held *?4 harmless
-not|never|cannot|wont be? held? responsible|accountable|answerable
+liable|disclaim+|liability+|negligence|indemnify+|indemnity|indemnification|claims
+hold~|held *?4 harmless|responsible
+not|never|cannot|wont|solely|fully|financially be? held? responsible|accountable
 no|all|any|full|sole responsibility
-accept+|assume+|bear+|take+ *?2 responsibility
-solely|fully|financially responsible
+accept+|assume+|bear+|take+ *?2 responsibility|risk+
 for|any|all|no|of damages
 damages for|arising|caused|resulting
-responsible for any|all *?3 damage|costs|fees|fines|defects|failure+
-responsible for *?2 damage+|loss+|injury|costs|consequences
+responsible for *?4 damage+|loss+|injury|costs|fees|fines|defects|failure+|consequences
 own|sole|owners|customers|clients|homeowners|tenants risk
-accept+|assume+|bear+ *?2 risk+
 release~|absolve+|discharge+ the|our? contractor|company|us|installer
 release~ *?3 from any|all|claims|responsibility
 any|all|future|no claim+
@@ -33,7 +30,7 @@ full and final
 consequential|incidental|liquidated damage+|loss+
 not|no be? at fault`,
   warranty: `
-warranty|warranties|warrantied|warranted|guarantee~|merchantability
+warranty+|warranted|guarantee~|merchantability
 warrants that|the|this|all
 accept~|sold|provided|delivered *?3 "? as is`,
   waiver: `
@@ -49,11 +46,11 @@ without|no recourse`,
   lien: `
 lien+
 security interest
-retention of title
-remain+ the|our? property
-title to|passes`,
+remain+ *?2 property
+title to|passes
+of title`,
   dispute: `
-arbitration|arbitrator|mediation|litigation|lawsuit+|sue|tribunal|adjudication|lawyer+|jurisdiction
+arbitration|mediation|litigation|lawsuit+|sue|adjudication|lawyer+|jurisdiction
 attorney+|solicitors|disputes
 force majeure
 any|all dispute
@@ -69,8 +66,8 @@ costs|debt of? collection|recovery|enforcement
 i|we|customer|owner|client|in|of default+
 to collections`,
   contract: `
-legally|statutory|statute|undersigned|herein|hereto|hereunder|thereof|contractually
-irrevocable|irrevocably|enforceable|hereinafter|notwithstanding
+legally|statutory|statute|undersigned|herein|hereto|hereunder|successors|contractually
+irrevocable|irrevocably|enforceable|notwithstanding
 pursuant to
 be|am|is|are bound
 null and void
@@ -89,18 +86,17 @@ without prejudice
 of the essence
 subject to *?3 terms`,
   payment: `
-penalty|penalties|nonrefundable|noncancellable|payable|nonpayment
+penalty+|nonrefundable|payable|nonpayment|retainage|setoff
 late fee+|charge+|payment+
 finance|cancellation|restocking charge+|fee+
 non|not refundable|cancel*able|returnable|payment
 no refund+
 accrue+|bear+|incur+|attract+|to interest
 interest will|at|on|accrues|charges|may|is|applies
-payment|balance|invoice+ *?3 due
-pay|paid|payment *?3 within
+payment|balance|invoice+ *?3 due|settled|paid
+pay|paid|payment *?3 within|full|receipt|required|completion
 payment claim
 % *? interest
-sales are final
 due on|upon receipt|completion|signing
 net 10|15|30|45|60
 unpaid|overdue balance+|invoice+|amounts|accounts

@@ -64,7 +64,7 @@ const build = (number: Part): Figure => {
 /** "Unit 12", "#10", "No. 3", "R-13", "FD30". */
 const isLabelled = (from: Token): unknown =>
   behind(from, LABELS) ||
-  (from.prev.kind === 'word' && ahead(from, '!x _ ^DIGITS')) ||
+  (from.prev.word && ahead(from, '!x _ ^DIGITS')) ||
   (from.prev.dotted && behind(from, 'no'));
 
 /** "Three (3)" says one number twice. */
@@ -81,7 +81,7 @@ const readSplit = (whole: Figure, number: Part): Reading | undefined => {
   if (lengthOf(number) < 2) return;
   const longest = readCardinal(from);
   const count =
-    longest && longest.to.at < number.to.at && !ahead(longest.to, 'dozen')
+    longest && longest.to.at < number.to.at
       ? longest
       : (lookUp(from, TENS) ?? lookUp(from, SMALL));
   const rest = count && readAnyNumber(count.to);
@@ -91,7 +91,7 @@ const readSplit = (whole: Figure, number: Part): Reading | undefined => {
     count.value === 1 &&
     rest.value > 9 &&
     ((namesASize(whole) && thingOf(whole)[0]) ||
-      (!behind(from, 'a|the') && whole.unit !== 'V' && standsForANoun(from)));
+      (standsForANoun(from) && !behind(from, 'a|the')));
   return [unsureIf(meansA, amountOf(count)), build(rest)];
 };
 

@@ -21,8 +21,7 @@ const readHundreds: Reader = from => {
   const number =
     head &&
     withDecimals(
-      head.to.text === 'hundred' &&
-        !(from.kind === 'digits' && leansRight(head.to))
+      head.to.text === 'hundred' && !(from.digits && leansRight(head.to))
         ? scaled(head, partOf(100, head.to), readPlain)
         : head,
     );
@@ -30,12 +29,12 @@ const readHundreds: Reader = from => {
 };
 
 export const readPlain: Reader = from =>
-  from.kind === 'digits'
+  from.digits
     ? partOf(+from.text || digitsValue(from.text), from)
     : readBelowHundred(from);
 
 export const readBelowHundred: Reader = from => {
-  if (!from.numeric || from.kind === 'digits') return;
+  if (!from.numeric || from.digits) return;
   const tens = lookUp(from, TENS);
   const ones = lookUp(tens?.to ?? from, SMALL);
   return tens && ones?.value && ones.value < 10 && !leansRight(tens.to)

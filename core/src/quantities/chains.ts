@@ -37,6 +37,7 @@ export const chain = (head: Part): Figure => {
     readPart(to.next);
   if (
     !top ||
+    behind(to, 'the WORD?2 one') ||
     (unit && unit !== top.unit) ||
     (to.text === '-' && to.gap && !(value < +to.next.text))
   )
@@ -75,7 +76,7 @@ const readConductors = ({ from, to, value, unit }: Part): Part | undefined => {
   const wires = isAGauge && readPart(skip(to, '-'));
   if (
     wires &&
-    wires.from.kind === from.kind &&
+    wires.from.word === from.word &&
     !wires.unit &&
     [2, 3, 4, 5].includes(wires.value) &&
     !readSide(wires)

@@ -1,5 +1,5 @@
 import { LIKELY, PLAIN, POSSIBLE, type Certainty } from './certainty';
-import { isAmount, isWhole, ratioOf, type Figure } from './figure';
+import { isAmount, ratioOf, type Figure } from './figure';
 import { ahead } from './phrases';
 import { countsThings, thingOf } from './things';
 import { runOf, tokensIn, walk, type Token } from './tokens';
@@ -17,13 +17,12 @@ or rather
 tell a lie
 take that back
 better|lets say|do|make`,
-  '': 'no|nope|nah|sorry|wait|actually|oops|rather|well|er|erm|eh|uh|um|hmm, call it',
+  '': 'no|nope|nah|naw|sorry|wait|actually|oops|rather|well|er|erm|eh|uh|um|hmm, call it',
 };
 const FILLER =
-  'oh|it+|is|was|that+|theres|a|an|the|more|like|about|say|just|only|at|on|make|ok|okay, !*';
+  'oh|it+|is|was|that+|theres|a|an|the|more|nearer|like|about|say|just|only|at|on|make|ok|okay, !*';
 const FARTHEST_BEFORE = 7;
 const FARTHEST_AFTER = 9;
-const FARTHEST_RESTART = 4;
 const FARTHEST_SLIP = 24;
 const FIGURES_BACK = 4;
 const FARTHEST_RATIO = 5;
@@ -55,10 +54,7 @@ const slipBefore = (right: Figure, earlier: Figure[]): Figure | undefined => {
       right.from.at - left.to.at < FARTHEST_SLIP && resembles(left, right),
   );
   const brokenOff =
-    !last.unit &&
-    last.kind === right.kind &&
-    onlyFiller(last.to) &&
-    isWhole(last);
+    !last.unit && last.kind === right.kind && onlyFiller(last.to);
   const slip =
     cue > POSSIBLE
       ? (!brokenOff && alike) || last
@@ -94,8 +90,9 @@ const cueBetween = (left: Figure, right: Figure): Certainty => {
     const leadsOn = onlyFiller(cue.to, from);
     const sorry = token.text === 'sorry';
     if (
-      (breaksOff && sameLeadIn && from.at - cue.to.at <= FARTHEST_RESTART) ||
-      (leadsOn && (breaksOff || sorry) && sameMeasure(left, right))
+      (breaksOff && sameLeadIn) ||
+      (leadsOn && (sorry || (breaksOff && sameMeasure(left, right)))) ||
+      (breaksOff && !left.unit && ahead(token, 'no|wait|actually !WORD'))
     )
       return LIKELY;
     if ((leadsOn && token.text !== 'call') || sorry || sameLeadIn)
@@ -121,7 +118,6 @@ const resembles = (left: Figure, right: Figure): boolean =>
   (right.unit
     ? left.unit === right.unit
     : !thingOf(right)[0] ||
-      (left.kind === right.kind && !isAmount(left)) ||
       sameThing(left, right) ||
       (!left.unit && !thingOf(left)[0]));
 

@@ -17,13 +17,14 @@ export const CURRENCY_SIGNS = '$|£|€|usd|gbp|eur|aud|cad|nzd';
 const BEFORE = CURRENCY_SIGNS + ' $?';
 // In "unit 4 $75" the sign belongs to the next number.
 const AFTER = {
-  1: `${CURRENCY_SIGNS}|dollar+|buck+|quid|euro+|cent+|pence, us dollars, pounds sterling`,
+  1: `${CURRENCY_SIGNS}|dollar+|buck+|quid|euro+|cent+|pence, [^p] each|a|per|more|extra, us dollars, pounds sterling`,
   1000: 'grand',
 };
 // Not "a grand staircase" or "a grand total of".
 const BANKNOTES = {
   1: 'a buck|dollar',
   5: 'a fiver',
+  125: 'a? buck and a quarter',
   10: 'a tenner',
   1000: '[a grand] !WORD !of',
 };

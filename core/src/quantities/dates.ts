@@ -20,7 +20,7 @@ export const WEEKDAYS = numbered(`
 monday+|mon tuesday+|tue+ wednesday+|wed+ thursday+|thu|thur+ friday+|fri saturday+|sat sunday+|sun`);
 
 /** The unit of a date's month. */
-export const MONTH = 'of year';
+const MONTH = 'of year';
 
 /** "March 18", "March the 18th", "18 March", "the third of May": month, then day. */
 export const readDate: Reader<Figure> = from => {

@@ -20,7 +20,7 @@ export const readFraction: Reader = from =>
   readWritten(from) ?? readSpoken(from);
 
 const readWritten: Reader = from => {
-  if (from.kind !== 'digits') return;
+  if (!from.digits) return;
   if (/[¼-¾⅐-⅞]/.test(from.text)) return readPlain(from);
   // Any other pair with a slash is a cable, a roof pitch, a rating or a date.
   const bottom = ahead(from.next, '[/ 2|3|4|5|6|8|10|16|32|64 th+?] !/');

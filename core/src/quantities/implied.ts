@@ -17,9 +17,9 @@ import { measures } from './units';
 
 // After these words "to" and "for" make no sense as themselves.
 const EXPECTS_A_NUMBER = `
-about|around|like|roughly|maybe|another|take+|took|add|adding|need+|want+|install|replace|swap|hang
-use|used|the|those|these|all|with|of|at|in|on|for|to|plus|only|just|theres|found|got|thats|its
-figure|probably|least|than`;
+HEDGE|another|take+|took|add~|need+|want+|install|replace|swap|hang
+use~|the|those|these|all|with|of|at|in|on|for|to|plus|only|just|theres|found|got|thats|its
+figure|least|than`;
 
 /** Words that can stand for a number without being one. */
 export const IMPLIED = {
@@ -44,7 +44,8 @@ export const readSoundalike: Reader<Figure> = from => {
   const size = ahead(part.to, 'by') && chain(part);
   if (size?.kind === 'size') return size;
 
-  const expected = behind(from, EXPECTS_A_NUMBER);
+  const expected =
+    behind(from, EXPECTS_A_NUMBER) ?? ahead(from, 'and|so|PAUSE _ to');
   const counts = ahead(
     next,
     'more|new|extra|additional? PLURAL|inch|foot|gallon|ton|hour',

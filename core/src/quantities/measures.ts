@@ -1,8 +1,8 @@
-import { isWhole, joined, partOf, type Part, type Reader } from './figure';
+import { joined, partOf, type Part, type Reader } from './figure';
 import { readAndFraction } from './fractions';
 import { readNumber, skipOfA } from './numbers';
 import { ahead, around, behind, skip } from './phrases';
-import { measures, readUnit, readUnitName } from './units';
+import { readUnit, readUnitName } from './units';
 
 const SUBUNITS: Record<string, [unit: string, per: number]> = {
   ft: ['in', 12],
@@ -13,11 +13,9 @@ export const ONE = `
 a|an|another|extra|xtra|addl|additional|full
 a|an|another|the extra|additional|further|added
 a|an|another full|whole|good|solid|entire`;
-const ROUGHLY_ONE = `
-!the|per|that|this|next|same|each _ or so|two|less
-!the|per|that|this|next|same|each _ tops|max|ish|extra|more`;
+const ROUGHLY = 'tops|max|ish|extra|more, or so|two|less';
 const SAID_WITHOUT_ONE =
-  'hour|hr|day|week|month|year|inch|foot|yard|metre|mile|gallon|quart|litre|liter|tonne|pound|acre';
+  'hour|hr|day|week|month|year|inch|foot|yard|meter|mile|gallon|quart|liter|tonne|pound|acre';
 
 /** A number with its unit, if it has one: "six inches", "6' 8"", "two hours and a half". */
 export const measure = (number: Part): Part => {
@@ -36,17 +34,15 @@ export const readLoneUnit: Reader = from => {
   if (!unit || behind(unit.to, 'PLURAL')) return;
   const part = withRemainder(partOf(1, from, unit.to, unit.tag));
   const counted =
-    (name !== from || around(unit, ROUGHLY_ONE)) &&
+    (name !== from ||
+      (ahead(unit.to, ROUGHLY) && !behind(from, 'THE|per|next|same|each'))) &&
     behind(unit.to, SAID_WITHOUT_ONE);
-  const runsOn = part.pieces
-    ? part.unit === 'hr' && !behind(from, 'per')
-    : part.value > 1;
+  const runsOn = part.value > 1 && !behind(from, 'per');
   if (counted || runsOn) return part;
 };
 
 const withRemainder = (whole: Part): Part => {
   const { value, unit, to } = whole;
-  if (!isWhole(whole) || measures(unit, 'rating')) return whole;
   const added = readAndFraction(to);
   // In "ten feet and a half inch valve" the half has a unit of its own.
   if (added && !readUnit(added.to))

@@ -3,13 +3,13 @@ import { numbered } from './words';
 
 export const SMALL = numbered(
   `zero|nought|naught one two+ three+ four+ five+ six+ seven+ eight+ nine ten+
-eleven twelve+ thirteen fourteen+ fifteen+ sixteen+ seventeen eighteen nineteen`,
+eleven twelve+ thirteen fourteen+ fifteen+ sixteen+ seventeen eighteen+ nineteen`,
   0,
 );
 
 export const TENS = numbered(
-  `twenty|twenties thirty|thirties forty|fourty|forties fifty|fifties sixty|sixties
-seventy|seventies eighty|eighties ninety|nineties`,
+  `twenty+ thirty+ fourty|forty+ fifty+ sixty+
+seventy+ eighty+ ninety+`,
   20,
   10,
 );
@@ -21,11 +21,7 @@ export const MULTIPLIERS = { ...SCALES, 100: 'hundred', 12: 'dozen+|doz|dz' };
 export const ORDINALS = {
   ...numbered(`first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
 thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`),
-  ...numbered(
-    'twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth',
-    20,
-    10,
-  ),
+  ...numbered('twentieth thirtieth fortieth fiftieth', 20, 10),
 };
 
 export const DENOMINATORS = {

@@ -16,8 +16,10 @@ import { readUnit } from './units';
 const PAIR = { 2: 'a? couple|pair' };
 
 /** A whole number, a fraction, both together, or a group such as "half a dozen". */
-export const readNumber: Reader = from => {
-  if (!from.numeric) return;
+export const readNumber: Reader = from =>
+  from.numeric ? (from.number ??= parseNumber(from)) : undefined;
+
+const parseNumber: Reader = from => {
   const share = readFraction(from) ?? lookUp(from, PAIR);
   if (share) return multiplied(share, skipOfA(share.to));
   const whole = readCardinal(from);

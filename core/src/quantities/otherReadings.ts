@@ -9,7 +9,6 @@ import {
 } from './figure';
 import { ahead, behind } from './phrases';
 import { asHours, onDial } from './times';
-import { lengthOf } from './tokens';
 
 type Other = (figure: Figure) => Figure | false | undefined;
 
@@ -57,8 +56,7 @@ const asTime: Other = figure => {
 const asDate: Other = figure => {
   const { from, to } = figure;
   return (
-    lengthOf(figure) === 3 &&
-    ahead(from, 'DIGITS / DIGITS') &&
+    ahead(from.next, '/ DIGITS')?.to === to &&
     figureOf('date', partOf(+from.text, from), partOf(+to.prev.text, to.prev))
   );
 };

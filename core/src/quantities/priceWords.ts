@@ -4,23 +4,23 @@ export const BEFORE_A_PRICE = {
   [PLAIN]: `
 price~|cost~|charge~|fee+|upcharge|surcharge|chargeback|backcharge|deposit|bill~|invoiced|credit~
 discount|refund|pay~|paid|payment|owe+|budget|allowance|subtotal|sum|amount|markup|deductible
-hourly|labor|labour|day|daily|flat|overtime|standard|agreed|emergency|my|our|usual|weekend rate`,
+hourly|labor|day|daily|flat|overtime|standard|agreed|emergency|my|our|usual|weekend rate`,
   [LIKELY]: `
 told|tell|quote~|ballpark~|agreed|offered|shook|settled
 run+|gave her|him|them|you
-do|did it|that|them|both|this|those for
+do|did it|them|both|THE for
 the lot for
 a flat
 an even
 good|fine|ok|okay|happy|cool with|w
 hour+|hr+|h at|@`,
   [POSSIBLE]: `
-said|say+|bid|estimate~|total~|totalling|figure~|thinking|reckon|rate|thats|add+|knock~|deduct|@
-extra|another|additional|labor|labour|part+|materials|rental+|hire|permit|callout|adder
+said|say+|bid|est|difference|estimate~|total~|totalling|figure~|thinking|reckon|rate|thats|add+|knock~|deduct|@
+extra|another|additional|labor|part+|materials|rental+|hire|permit|callout|adder
 call it
 looking at
-labor|labour|total|it goes up|down by
-labor|labour|total *creases|rises by
+labor|total|it goes up|down by
+labor|total *creases|rises by
 come+|came to
 work+ out
 run+ about|around
@@ -34,12 +34,12 @@ cash|deposit|fee|surcharge|upcharge|credit|discount|markup
 plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|material+
 flat|hourly rate|fee|price|charge
 over|above|under|to the? contract|allowance|budget|bid|quote|estimate
-back|trip|service|call|callout|diagnostic|disposal|dump|delivery|permit|rush out? charge|fee
-for|in parts|material+|labor|labour
+in? WORD?2 out|back? charge+|fee+
+for|in parts|material+|labor
 up front
 out the door`,
   [LIKELY]: `
-rate|even|flat|installed|fitted|delivered|labor|labour
+rate|even|flat|installed|fitted|delivered|labor
 all in|up
 a pop
 supply|supplied and fit*|install`,
@@ -53,17 +53,15 @@ for the|it|that|this|both|everything|all`,
 
 /** What may stand between a cue and its price, such as the name in "told Dana 400". */
 export const LINKS = `
-her|him|them|em|it+|you|the|a|an|of|at|is|was|be|will|would|to|on|for|about|around|roughly|like
-approximately|approx|maybe|probably|just|only|another|extra|additional|us|me|thats|itd|by|up
+her|him|them|em|it+|you|the|a|an|of|at|is|was|be|will|would|to|on|for|HEDGE
+just|only|another|extra|additional|us|me|thats|itd|by|up
 not|exceed|goes|increase~|:|=|~|customer|owner|client
 told|quoted|charge|mr+|ms !STOP`;
-
-export const HEDGES = 'about|around|roughly|like|maybe|probably|so|say';
 
 export const MEASURED =
   'pressure|temp|temperature|voltage|reading|humidity|moisture|static|height|width|opening|water|span|pitch';
 
 /** After these a bare number is a place, a size or a reading. */
 export const NEVER_BEFORE_A_PRICE = `
-in|into|to|from|at|the|a|an|on|by|over|under|than|of|since|not|was
+in|into|to|from|at|the|a|an|on|by|over|under|than|of|since|till|until|not|was
 read~|measure~|show~|hit+|hitting|pulling|drawing`;

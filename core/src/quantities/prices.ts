@@ -6,18 +6,21 @@ import { ahead, around, behind, type Match } from './phrases';
 import {
   AFTER_A_PRICE,
   BEFORE_A_PRICE,
-  HEDGES,
   LINKS,
   MEASURED,
   NEVER_BEFORE_A_PRICE,
 } from './priceWords';
 import { thingOf } from './things';
-import { lengthOf, runOf, type Run, type Token } from './tokens';
+import { runOf, type Run, type Token } from './tokens';
 import { measures, readUnitName } from './units';
 import { isPlural } from './wordClasses';
 import { isOneOf } from './words';
 
-const RATES = { hr: 'hourly|ph', '': 'more|extra? a|an|per|/ WORD' };
+const RATES = {
+  hr: 'hourly|ph',
+  day: 'daily|weekly',
+  '': 'more|extra? a|an|per|/ WORD',
+};
 const A_READING = MEASURED + ' *?';
 const FARTHEST_CUE = 5;
 const SMALLEST_PRICE = 5;
@@ -44,8 +47,11 @@ export const priceSense = (figure: Figure): Certainty => {
   const after = +(ahead(figure.to, AFTER_A_PRICE)?.tag ?? 0);
   if (unit === '%') {
     if (Math.max(before, after) === PLAIN) return PLAIN;
-    return around(figure, 'off|down|upfront, plus _') ? LIKELY : 0;
+    return around(figure, 'down|upfront, off !the, plus _') ? LIKELY : 0;
   }
+  // "Three per box" is a count.
+  if (figure.value < SMALLEST_PRICE && isWhole(figure) && !before && !slip)
+    return 0;
   const per = rateAfter(figure)?.tag;
   const certainty = per
     ? rateCertainty(figure, before, per)
@@ -65,14 +71,12 @@ export const isEvidentPrice = (
     ? !figure.to.next.text || !!behind(unhedged(figure), 'PAUSE|for')
     : sense > POSSIBLE || (sense > 0 && !readsAsACount(figure));
 
-/** "Add 300 lattice", "three per box". */
+/** "Add 300 lattice". */
 const readsAsACount = (figure: Figure): unknown =>
-  ahead(figure.to, 'per')
-    ? figure.value < SMALLEST_PRICE
-    : around(figure, '!said|bid|total _ WORD') &&
-      cueBefore(figure.from) === POSSIBLE &&
-      !ahead(figure.to, AFTER_A_PRICE) &&
-      !readPieces(figure.from);
+  around(figure, '!said|bid|total _ WORD') &&
+  cueBefore(figure.from) === POSSIBLE &&
+  !ahead(figure.to, AFTER_A_PRICE) &&
+  !readPieces(figure.from);
 
 /** "60 an hour" is plainly money, and "3 per box" may well be a count. Any unit here is pounds. */
 const rateCertainty = (
@@ -82,11 +86,10 @@ const rateCertainty = (
 ): Certainty => {
   const large = value >= SMALLEST_UNAIDED_RATE;
   const byTimeOrSize = unit
-    ? measures(per, 'time')
+    ? measures(per, 'time') || isOneOf(per, 'm m²')
     : !measures(per, 'pack layer');
   if (before === PLAIN || hasCents(to) || (byTimeOrSize && large)) return PLAIN;
-  const saidLikeMoney = before || ahead(to, large ? '!per' : 'more|extra');
-  return saidLikeMoney && !unit ? LIKELY : POSSIBLE;
+  return before && !unit ? LIKELY : POSSIBLE;
 };
 
 const sumCertainty = (
@@ -96,10 +99,7 @@ const sumCertainty = (
 ): Certainty => {
   const { value, unit: pounds, from, to } = figure;
   if (after === PLAIN && value >= SMALLEST_SPOKEN_PRICE) return PLAIN;
-  if (
-    countsGoods(figure) ||
-    (before < LIKELY && after !== LIKELY && answersAMeasure(figure))
-  )
+  if (countsGoods(figure) || (before < LIKELY && answersAMeasure(figure)))
     return 0;
 
   const cents = hasCents(to);
@@ -117,13 +117,14 @@ const sumCertainty = (
     !(value > 1 && behind(to, 'quarter'));
   if (small || behind(from, 'a|an|the')) return 0;
   if ((before === LIKELY && bare) || after === LIKELY) return LIKELY;
-  if (isRate(figure)) return (large || cents) && !pounds ? LIKELY : POSSIBLE;
-  if (before && (bare || large)) return POSSIBLE;
+  if (isRate(figure)) return large && !pounds ? LIKELY : POSSIBLE;
+  // "Ten lights at 85", "900 feet at 1.25".
+  const priced = cents
+    ? behind(from, 'at')
+    : large && behind(from, 'PLURAL at') && !from.prev.prev.elided;
+  if ((before && (bare || large)) || (priced && bare)) return POSSIBLE;
   if (!large || pounds) return 0;
-  // "Ten lights at 85".
-  if (bare && behind(from, 'PLURAL at') && !from.prev.prev.elided)
-    return POSSIBLE;
-  if (behind(from, NEVER_BEFORE_A_PRICE)) return 0;
+  if (behind(unhedged(figure), NEVER_BEFORE_A_PRICE)) return 0;
   return after ? POSSIBLE : standsAlone(figure) ? FAINT : 0;
 };
 
@@ -135,22 +136,20 @@ const countsGoods = (figure: Figure): unknown =>
     .slice(0, 3)
     .some(word => isPlural(word) && !ahead(word, 'parts|materials'));
 
-const unhedged = ({ from }: Run): Token => behind(from, HEDGES)?.from ?? from;
+const unhedged = ({ from }: Run): Token =>
+  behind(from, 'HEDGE|so')?.from ?? from;
 
 /** People often end on the bare price: "two coats, three fifty". */
 const standsAlone = (figure: Figure): boolean => {
   const { from, to, value } = figure;
   const lead = unhedged(figure);
-  const saidLikeMoney =
-    readPieces(from) || (behind(to, 'hundred') && behind(lead, '!*'));
   return !(
     /^(18|19|20)\d[1-9]$/.test(from.text) ||
-    (lengthOf(figure) > 1 && !isWhole(figure)) ||
     !lead.at ||
-    behind(lead, NEVER_BEFORE_A_PRICE) ||
     behind(lead, A_READING) ||
-    (behind(lead, 'is') && value % 5) ||
-    (ahead(to, 'WORD') && !saidLikeMoney) ||
+    // Prices end in 0, 5 or 9.
+    (behind(lead, 'is') && /[^059]$/.test(`${value}`)) ||
+    (ahead(to, 'WORD') && !readPieces(from)) ||
     ahead(to, 'is|has|needs|was|wants, in PLACE') ||
     readNumber(to)
   );

@@ -13,14 +13,14 @@ import { readUnit } from './units';
 
 // "10p-4a" holds two times. Alone, "4a" is amps.
 const HALF_OF_DAY = {
-  am: `am|midnight, oclock in the morning, in the morning, this|tomorrow morning
+  am: `am|midnight, oclock? in the morning, this|tomorrow morning
 ^p !STOP?3 _ ^a, [^a] !STOP?4 ^p`,
-  pm: `pm|tonight, 12|twelve _ noon|midday, !NUM _ noon|midday, ^p
-oclock in the afternoon|evening, in the afternoon|evening, this afternoon|evening`,
+  pm: `pm|tonight|noon|midday, ^p
+oclock? in the afternoon|evening, this afternoon|evening`,
   '': 'oclock, o clock',
 };
 const OFFSETS = {
-  0.5: 'half past, [half] WORD',
+  0.5: 'half past, [half] !DIGITS|a|dozen',
   0.25: 'a? quarter past|after',
   '-.25': 'a? quarter to|till|til',
 };
@@ -33,8 +33,7 @@ export const readTime: Reader = from => {
   const number = plainly ?? readPieces(from) ?? readCardinal(from);
   const half = number && ahead(number.to, HALF_OF_DAY);
   const time = plainly ?? (half && asHours(number));
-  if (time && (half ?? time).to !== from)
-    return onDial(joined(time, half ?? time), half?.tag);
+  if (time) return onDial(joined(time, half ?? time), half?.tag);
 };
 
 /** A number as a time of day, if it can be one: "seven thirty", "0800", "2.30". */
@@ -67,12 +66,6 @@ const readWithColon: Reader = from => {
 const readWithOffset: Reader = from => {
   const offset = lookUp(from, OFFSETS);
   const hour = offset && readCardinal(offset.to);
-  if (
-    hour &&
-    hour.value >= 1 &&
-    hour.value < 13 &&
-    !readUnit(hour.to) &&
-    hour.to.text !== 'dozen'
-  )
+  if (hour && hour.value < 13 && !readUnit(hour.to))
     return joined(offset, hour, hour.value + offset.value);
 };

@@ -45,18 +45,21 @@ export const tokenize = (original: string, field?: Token['field']): Token[] => {
   const append = (
     prev: Token | undefined,
     raw = '',
-    kind: Token['kind'] = 'mark',
     start = -1,
+    word = false,
+    digits = false,
   ): Token => {
     const lower = raw.toLowerCase();
-    const elided = kind === 'word' && /['.]/.test(raw);
+    const elided = word && /['.]/.test(raw);
+    const plain = elided ? lower.replace(/['.]/, '') : lower;
     const token = {
-      text: elided ? lower.replace(/['.]/, '') : lower,
-      kind,
+      text: plain,
+      word,
+      digits,
       start,
       end: start + raw.length,
       gap: prev?.end === start ? '' : ' ',
-      numeric: kind === 'digits' || NUMBER_WORDS.has(lower),
+      numeric: digits || NUMBER_WORDS.has(plain),
       capital: lower !== raw,
       elided,
       dotted: false,
@@ -64,6 +67,7 @@ export const tokenize = (original: string, field?: Token['field']): Token[] => {
       at: prev ? all.length : -1,
       prev,
       next: prev,
+      number: undefined,
       field,
       term: '',
       figure: undefined,
@@ -87,13 +91,8 @@ export const tokenize = (original: string, field?: Token['field']): Token[] => {
       touches &&
       last.text === '-' &&
       !last.gap &&
-      (word || (digits && last.prev.kind === 'word' && last.prev.gap));
-    last = append(
-      joins ? all.pop()?.prev : last,
-      raw,
-      digits ? 'digits' : word ? 'word' : 'mark',
-      index,
-    );
+      (word || (digits && last.prev.word && last.prev.gap));
+    last = append(joins ? all.pop()?.prev : last, raw, index, !!word, !!digits);
     if (joins) last.gap = '-';
     if (word && last.numeric && behind(last, 'a|an')) last.prev.numeric = true;
     all.push(last);

@@ -1,10 +1,12 @@
 import type { DraftField } from '../drafts';
-import type { Figure } from './figure';
+import type { Figure, Part } from './figure';
 
 export interface Token {
   /** Lower case, without apostrophes or dots inside a word. */
   text: string;
-  kind: 'digits' | 'word' | 'mark';
+  /** A token that is neither a word nor digits is a mark. */
+  word: boolean;
+  digits: boolean;
   start: number;
   end: number;
   /** What stands between this token and the one before. */
@@ -22,6 +24,8 @@ export interface Token {
   /** Past each end of the text is an empty mark that leads on to itself. */
   prev: Token;
   next: Token;
+  /** The number that starts here, once it has been read. */
+  number?: Part;
   /** The draft's field that holds the token. A note has none. */
   field?: DraftField;
 

@@ -5,17 +5,17 @@ in+|inch+|incher+|"|''
 ft|foot|feet|footer+|lf|lft, ^', linear|lineal|lin|ln|running foot|feet|ft
 yd+|yard+
 mi|mile+
-mm|millimeter+|millimetre+
+mm|millimeter+
 mil+|mill
-cm|centimeter+|centimetre+
-m|meter+|metre+|mtr+|lm, linear|lineal|lin|running m|met*
-km+|kilometer+|kilometre+`,
+cm|centimeter+
+m|meter+|mtr+|lm, linear|lineal|lin|running m|meter+
+km+|kilometer+`,
   area: `
 sq ft, sf|sqft|ft2|ft²|sft, sq|square foot|feet|ft, feet|ft squared
 sq in, sq|square inch+|in
 sq yd, sy|sqyd|yd2|yd², sq|square yard+|yd+
-m²|sqm|m2|msq, sq|square m|meter+|metre+, m|meters|metres squared|sq
-mm²|mm2, sq|square mm|millim*
+m²|sqm|m2|msq, sq|square m|meter+, m|meters squared|sq
+mm²|mm2, sq|square mm|millimeter+
 square+|sq+, roofing square+
 acre+
 ha|hectare+
@@ -24,11 +24,11 @@ km²|km2`,
 gal+|gallon+
 qt+|quart+
 pint+
-L|liter+|litre+|ltr+
-mL|milliliter+|millilitre+
+L|liter+|ltr+
+mL|milliliter+
 cu ft, cf|cuft|ft3|ft³, cu|cubic foot|feet|ft
 cu yd, cy|yd3|yd³, cu|cubic yard+|yd+
-m³|m3|cube+, cu|cubic m|met*
+m³|m3|cube+, cu|cubic m|meter+
 bd ft, bf|bdft, board|bd foot|feet|ft`,
   weight: `
 lb+|pound+|pounder, ^#
@@ -39,7 +39,7 @@ g|gram+`,
   time: `
 sec+|seconds
 min+|minute+
-hr+|hour+|h|manhours|mh+|mhrs, man|labor|labour|crew|person|work|working|worker hour+|hr+
+hr+|hour+|h|manhours|mh+|mhrs, man|labor|crew|person|work|working|worker hour+|hr+
 day+|workday+, business|working|work|calendar day+
 night+
 week+|wk+
@@ -53,6 +53,7 @@ W|watt+
 kW|kilowatt+
 kWh, kilowatt hour+
 VA
+kV
 kVA
 hp|horse|horsepower, horse power
 BTU+|btuh
@@ -68,8 +69,8 @@ gpm, gallon+|gal per|/|a minute
 gph, gallon+|gal per|/|an hour
 gpd, gallon+|gal per|/|a day
 gpf, gallon+|gal per|/|a flush
-L/min|lpm, litres|liters|l per|/|a min*
-L/s|lps, litres|liters|l per|/|a second|s
+L/min|lpm, liters|l per|/|a min*
+L/s|lps, liters|l per|/|a second|s
 ppm, part+ per million
 rpm
 Hz|hertz

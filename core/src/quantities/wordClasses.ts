@@ -19,7 +19,7 @@ til unless as than though also too just only even still now already again yet ve
 probably of to for from in on at by with w without into onto over under up down out off about
 around through thru across along between behind above below beside near past before after per
 via where like um uh er ok okay yeah oh actually sorry wait said says told tops max total x
-approximately approx roughly apiece ea instead rather today tomorrow tonight yesterday never
+approximately approx roughly apiece ea instead rather today+ tomorrow+ tonight yesterday never
 always applies takes includes covers means looks seems sounds comes makes gives`);
 
 export const PLACES = `
@@ -40,7 +40,7 @@ const isOddPlural = among('feet men people');
 export const isContentWord: WordClass = token =>
   token.text === 'can'
     ? followsACan(token.next)
-    : token.kind === 'word' && !isGrammarWord(token);
+    : token.word && !isGrammarWord(token);
 
 export const isPlural: WordClass = token =>
   /^(?!(gas|abs|yes|.+stairs)$).+[^sui]s$/.test(token.text)
@@ -54,14 +54,18 @@ export const endsClause: WordClass = token =>
 
 /** The classes that a phrase may name. */
 export const WORD_CLASSES: Record<string, WordClass> = {
-  '*': token => token.kind !== 'mark',
-  DIGITS: token => token.kind === 'digits',
+  '*': token => token.word || token.digits,
+  DIGITS: token => token.digits,
   NUM: token => token.numeric,
   QTY: token => token.taken,
   WORD: isContentWord,
   PLURAL: isPlural,
   PLACE: isPlace,
   VERB: isWorkVerb,
+  HEDGE: among(
+    'about around roughly like maybe probably approximately approx say',
+  ),
+  THE: among('the this that these those'),
   STOP: endsSentence,
   PAUSE: endsClause,
 };

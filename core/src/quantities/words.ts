@@ -1,15 +1,24 @@
 /**
  * Words written with "|" or spaces between them.
  * "bag+" stands for bag and bags. "waive~" stands for waive, waives, waived and waiving.
+ * An American spelling stands for the British one too.
  */
 export const wordList = (written: string): string[] =>
-  written.split(/[|\s]/).flatMap(each => {
-    const [, word, mark] = /^(\w+)([+~])$/.exec(each) ?? [];
-    if (!word) return each || [];
-    const root = word.replace(/e$/, '');
-    const forms = [word, word + (/(ch|sh|s|x)$/.test(word) ? 'es' : 's')];
-    return mark === '+' ? forms : [...forms, root + 'ed', root + 'ing'];
-  });
+  written
+    .replace(/(\w*(?:met|lit|cent))er([\w+*]*)/g, '$& $1re$2')
+    .replace(/(lab|neighb)or([\w+]*)/g, '$& $1our$2')
+    .split(/[|\s]/)
+    .flatMap(each => {
+      const [, word, mark] = /^(\w+)([+~])$/.exec(each) ?? [];
+      if (!word) return each || [];
+      const root = word.replace(/e$/, '');
+      const forms = [
+        word,
+        word.replace(/([cs]h|[sx])$/, '$1e').replace(/([^aeou])y$/, '$1ie') +
+          's',
+      ];
+      return mark === '+' ? forms : [...forms, root + 'ed', root + 'ing'];
+    });
 
 export const wordSet = (written: string): ReadonlySet<string> =>
   new Set(wordList(written));

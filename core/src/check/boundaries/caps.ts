@@ -1,8 +1,8 @@
 import type { Figure } from '../../quantities/figure';
 import { readNumber } from '../../quantities/numbers';
 import { ahead, behind, type Match } from '../../quantities/phrases';
-import { lengthOf, runOf, walk, type Run } from '../../quantities/tokens';
-import { measures, readUnitName } from '../../quantities/units';
+import { runOf, walk, type Run } from '../../quantities/tokens';
+import { readUnitName } from '../../quantities/units';
 import { isOneOf } from '../../quantities/words';
 
 type Direction = 'most' | 'least';
@@ -12,7 +12,7 @@ export interface Cap extends Match<Direction> {
   firm?: boolean;
 }
 
-const NOT =
+export const NOT =
   'no|not|never|dont|wont|cant|cannot|doesnt|shouldnt|mustnt|nothing|without';
 const FIRM_BEFORE = {
   most: `upto|max|maximum|capped|capping|nte|≤
@@ -40,11 +40,11 @@ as high|deep|far as
 hold|keep *? to
 to a height|depth
 stop+|stopping|ends *? at|after
-${NOT} *?3 over|past|above|beyond|after`,
+${NOT} *?5 over|past|above|beyond|after`,
   least: `over|above|after|beyond|past|exceeds|exceeding|>
 more|longer|greater than
 in excess of
-${NOT} *?3 until|till|til|within|under|below|before`,
+${NOT} *?5 until|till|til|within|under|below|before`,
 };
 const AFTER = {
   most: `max|maximum|tops|limit
@@ -59,9 +59,9 @@ no less`,
 };
 const LOOSE_AFTER = { most: '*?2 only', least: '^+' };
 const RAISES =
-  'bump~|bring~|brought|raise|upsize|size|step|build|built|back|turn|crank|move~|went|go|going|gone|goes|were|come+|came|pushes|jump~|spikes|adds|open~|top|hook~|upgrade *?3 up to';
+  'bump~|limb~|bring~|brought|raise|upsize|size|step|build|built|back|turn|crank|move~|went|go|going|gone|goes|were|come+|came|pushes|jump~|spikes|adds|open~|top|hook~|upgrade *?3 up to';
 const LINKS = `
-a|an|the|of|at|to|is|be|it|about|around|approximately|roughly|like|maybe|say|total|additional
+a|an|the|of|at|to|is|be|it|HEDGE|total|additional
 extra|further|another|:|for|height|depth|length|width|distance`;
 const REACH = 5;
 
@@ -76,24 +76,16 @@ export const capOn = (figure: Figure): Cap | undefined => {
 };
 
 /** "Go up to 200 amp" and "up to the second floor" say where to get to. */
-const namesATarget = ({ unit, kind, from, to }: Figure, cap: Run): unknown =>
-  ahead(cap.from, 'up') &&
-  ((isOneOf(unit, 'in mm mil') && ahead(to, '!WORD|of')) ||
-    isOneOf(kind, 'label ordinal') ||
-    behind(from, 'the|a|an') ||
-    behind(cap.to, RAISES));
+const namesATarget = ({ from }: Figure, cap: Run): unknown =>
+  ahead(cap.from, 'up') && (behind(from, 'the|a|an') || behind(cap.to, RAISES));
 
 const looseCap = (figure: Figure): Cap | undefined => {
-  const before = capBefore(figure, LOOSE_BEFORE);
-  // "By" limits a time, but not "by 100 watt bulbs".
-  if (
-    before &&
-    !(ahead(before.from, 'by|until|till|til') && measures(figure.unit))
-  )
-    return before;
   const after =
     ahead(figure.to, LOOSE_AFTER) ?? ahead(figure.from.next, LOOSE_AFTER);
-  return after && { ...after, ...runOf(after.to.prev) };
+  return (
+    capBefore(figure, LOOSE_BEFORE) ??
+    (after && { ...after, ...runOf(after.to.prev) })
+  );
 };
 
 const capBefore = (
@@ -113,12 +105,11 @@ export const capAfter = ({ to }: Figure): Cap | undefined => {
     const cap = ahead(token, AFTER);
     if (cap) {
       const opensAnother =
-        (behind(token, 'for|with|and|to') && lengthOf(cap) < 2) ||
         ahead(cap.to, 'of|than') ||
         (readNumber(cap.to) && !endsAnotherQuantity(cap));
       return opensAnother ? undefined : cap;
     }
-    if (token.kind !== 'word' && !isOneOf(token.text, ', (')) return;
+    if (!token.word && !isOneOf(token.text, ', (')) return;
   }
 };
 

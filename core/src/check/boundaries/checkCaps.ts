@@ -5,15 +5,14 @@ import { groupBy } from '../lists';
 import type { Mention } from '../numbers/mentions';
 import type { Pair } from '../numbers/pairing';
 import type { Verdicts } from '../verdicts';
-import type { Cap } from './caps';
+import { NOT, type Cap } from './caps';
 
 /** "Three hours, then we talk" sets a cap without naming one. */
 const IMPLIES_A_CAP = `
-stop|cap|capped|limit|max|maximum|tops|minimum|least|most|exceed|reassess|regroup
+stop|cap|limit|max|tops|minimum|least|most|reassess|quit
 then *?2 talk|call|check|see
 than|past|beyond|over|after that
-anything more|over|past|beyond
-not a * more|longer|over
+anything|not *?2 more|over|past
 thats it|all`;
 
 const OPPOSITES = wordGroups(
@@ -32,18 +31,16 @@ export const checkCaps = (
   );
   groupBy(capped, ([said]) => said.value + said.unit).forEach(group => {
     const find = (
-      test: (said?: Cap, wrote?: Cap, isATime?: boolean) => unknown,
+      test: (said?: Cap, wrote?: Cap) => unknown,
     ): Pair | undefined =>
-      group.find(([said, wrote]) =>
-        test(said.cap, wrote.cap, wrote.kind === 'time'),
-      );
+      group.find(([said, wrote]) => test(said.cap, wrote.cap));
     // Of several mentions: a plain reversal, else a cap kept, else a loose reversal, else one lost or added.
     const pair =
       find((said, wrote) => said && wrote?.firm && said.tag !== wrote.tag) ??
       find((said, wrote) => said?.tag === wrote?.tag) ??
       find(
-        (said, wrote, isATime) =>
-          said && wrote && (said.firm || areOpposites(said, wrote, isATime)),
+        (said, wrote) =>
+          said && wrote && (said.firm || areOpposites(said, wrote)),
       ) ??
       find(
         (said, wrote) =>
@@ -67,13 +64,9 @@ export const checkCaps = (
 const withItsCap = (mention: Mention): Run | undefined =>
   mention.cap && covering(mention.cap, mention);
 
-const areOpposites = (
-  { from: one }: Cap,
-  { from: other }: Cap,
-  isATime?: boolean,
-): unknown =>
+const areOpposites = ({ from: one }: Cap, { from: other }: Cap): unknown =>
   // "No saws before 9" against "before 9:00".
-  (isATime && ahead(one, 'no|not|nothing') && ahead(other, 'before|after')) ||
+  (ahead(one, NOT) && ahead(other, 'before|after')) ||
   OPPOSITES.some(
     words => words.includes(one.text) && words.includes(other.text),
   );

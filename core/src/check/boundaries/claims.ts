@@ -1,9 +1,9 @@
-import { PLAIN, POSSIBLE } from '../../quantities/certainty';
-import { runOf, tokensIn } from '../../quantities/tokens';
+import { PLAIN } from '../../quantities/certainty';
+import { lengthOf, walk } from '../../quantities/tokens';
 import { wordGroups } from '../../quantities/words';
 import { nearby } from '../lists';
 import { isPlaceTerm, overlap } from '../terms';
-import type { Limit } from './limits';
+import type { Cue, Limit } from './limits';
 
 /**
  * One thing that the note limits, the draft's limit that names the same thing, and
@@ -16,14 +16,15 @@ export type Claim = [
   rewording?: Limit,
 ];
 
+// A draft uses these as often to describe as to limit.
+const DESCRIPTIVE = /^(leav|keep|instead|remaining|missing|lack)/;
 const DIRECTIONS = wordGroups(
   'above|below before|after inside|outside left|right upper|lower',
 );
 
-export const isPlain = (limit: Limit): boolean => limit.sure === PLAIN;
+export const isPlain = (cue: Cue): boolean => cue.sure === PLAIN;
 
-export const isInScope = (limit: Limit): boolean =>
-  limit.from.field === 'scope';
+export const isInScope = (cue: Cue): boolean => cue.from.field === 'scope';
 
 export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
   const unused = new Map(wrote.map(limit => [limit, limit.names.length || 1]));
@@ -37,7 +38,7 @@ export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
         .filter(other => carries(other, limit, subject))
         .sort((a, b) => closeness(b) - closeness(a));
       for (const carrier of carriers) {
-        if (limit.sure > POSSIBLE || naming(carrier))
+        if (naming(carrier))
           unused.set(carrier, (unused.get(carrier) || 1) - 1);
       }
       return [limit, subject, carriers[0]];
@@ -47,17 +48,23 @@ export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
     wrote.filter(limit => unused.get(limit)),
     0,
   );
-  for (const claim of claims)
-    claim.push(spare.find(other => mayReword(other, claim[0])));
+  // One rewording cannot stand for both an "only" and an exclusion.
+  const takenBy = new Map<Limit | undefined, boolean>();
+  for (const claim of claims) {
+    const [limit, , carrier] = claim;
+    const only = limit.kind === 'only';
+    const rewording = spare.find(
+      other => takenBy.get(other) !== !only && mayReword(other, limit),
+    );
+    if (!carrier && isPlain(limit)) takenBy.set(rewording, only);
+    claim.push(rewording);
+  }
   return claims;
 };
 
 const carries = (wrote: Limit, said: Limit, subject: string[]): unknown => {
   const kinds = [said.kind, wrote.kind];
-  if (kinds.includes('if'))
-    return (
-      wrote.kind === 'if' && (said.kind === 'if' || wrote.cue === said.cue)
-    );
+  if (kinds.includes('if')) return said.kind === wrote.kind;
   if (pointsTheOtherWay(wrote, said)) return false;
   const related =
     said.kind === wrote.kind ||
@@ -68,23 +75,22 @@ const carries = (wrote: Limit, said: Limit, subject: string[]): unknown => {
 
 const mayReword = (wrote: Limit, said: Limit): unknown => {
   const { kind } = wrote;
+  const meant = said.names.flat();
   if (said.kind === 'if' || kind === 'if' || pointsTheOtherWay(wrote, said))
     return false;
-  if (said.kind === 'only') {
-    const meant = said.names.flat();
-    const elsewhere = wrote.names
-      .flat()
-      .some(term => isPlaceTerm(term) && !meant.includes(term));
-    // "Front only" is kept by "all except the back", but not by "all except the front" or "back only".
-    if (wrote.cue === 'except' && overlap(meant, wrote.near)) return elsewhere;
-    if (kind === 'only' && elsewhere && meant.every(isPlaceTerm)) return false;
-  }
+  // "Front only" is kept by "all except the back", but not by "all except the front".
+  if (
+    said.kind === 'only' &&
+    wrote.cue === 'except' &&
+    overlap(meant, wrote.near) &&
+    !wrote.names.flat().some(term => isPlaceTerm(term) && !meant.includes(term))
+  )
+    return false;
   return (
     isPlain(wrote) ||
     (kind === 'by'
       ? said.kind === kind
-      : isInScope(wrote) ||
-        ((!isPlain(said) || said.cue === 'not') && said.to.next.text))
+      : (isInScope(wrote) && !DESCRIPTIVE.test(wrote.cue)) || said.to.next.text)
   );
 };
 
@@ -93,8 +99,8 @@ const pointsTheOtherWay = (...limits: Limit[]): boolean =>
   limits.every(limit => limit.kind === 'only') &&
   DIRECTIONS.some(pair => {
     const [meant, written] = limits.map(
-      ({ from, to }) =>
-        [from.prev.prev, from.prev, ...tokensIn(runOf(from, to))].find(token =>
+      limit =>
+        walk(limit.from.prev.prev, 'next', lengthOf(limit) + 2).find(token =>
           pair.includes(token.text),
         )?.text,
     );

@@ -1,24 +1,25 @@
 const NOT = 'not|isnt|arent|aint|dont|doesnt|wont|never';
 const PARTY =
-  'owner+|customer+|cust|homeowner+|ho|client+|tenant|landlord|gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|drywaller|tiler|joiner|mason|arborist|installer|carpenter';
+  'owner+|customer+|cust|homeowner+|ho|client+|tenant|landlord|gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|tiler|joiner|mason|arborist|installer|carpenter';
 const DISTURB =
   'paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother';
 
 /**
- * Words that limit the work. `only`, `exclude`, `stop`, `handOff` and `condition` do so plainly.
- * `proviso`, `narrow`, `negate`, `others` and `party` may limit it, or may just describe the site.
- * The untagged phrases share their words and limit nothing.
+ * Words that limit the work, by the kind of limit. Those under a "?" more often
+ * just describe the site. The untagged phrases share their words and limit nothing.
  */
 export const LIMIT_CUES = {
   only: `only|solely|exclusively
 limit~|confine~|restrict~ *?2 to
-just do|doing? the|that|this|those|these|walls|labor|labour|*stairs|front|back
+just do|doing? THE|walls|labor|*stairs|front|back
 nothing else|more|but
+[thats it] the|we|i|im
 no other`,
-  exclude: `exclude~|excl|exclusion+|except|exception|untouched|nic|separately|skip|skipping
+  not: `exclude~|excl|exclusion+|except|exception|untouched|nic|separately|skip|skipping
 ${NOT} be? include~|incl|inc|touch~|doing
 not covered
-i|we dont|wont do|go|handle|supply|cover|haul|patch|fix|repair|install
+[i|we dont|wont] VERB|supply|haul|shift|lift
+i|we dont|wont do|go|handle
 ${NOT} part of
 ${NOT} in|on this|scope|my|our|us|me
 not in the price|scope|quote
@@ -32,11 +33,14 @@ would|will|thatll|thatd be extra
 leave|leaving|left *?4 alone
 hands off
 off limits
-stay~ out|off|away
+stay~|keep *?3 off
+stay~|keep out|away
+PLURAL _ bar the
 stay~|remain+ put|as|where
 other than
 apart from
 everything|everywhere but
+rest *?3 stay+
 dont|never ${DISTURB}
 do not ${DISTURB}`,
   stop: `stop+|stopping|ends|ending|terminate|terminating *? at|before|where
@@ -44,51 +48,61 @@ stop+|stopping short|there
 as far as
 no|not any? f*rther|higher|deeper
 not|nothing|dont|wont go|going|extend|continue? past|beyond`,
-  handOff: `himself|herself|themselves|yourself
+  by: `himself|herself|themselves|yourself
 by the|their|your|his|her|a|an? ${PARTY}|you
 is|are|thats|its on him|her|them
 down to him|her|them
 not ours|mine|us|me
 he|she supplies|provides|handles|paints|patches|digs|hauls
-is|are|thats the? * job|responsibility
+their * handles|terminates|connects|installs|finishes|supplies
+is|are|thats the? *s job|responsibility
+* PAUSE *ing [by the] !PLACE|door|window|sink|stairs|gate *? PAUSE
 his|her|their problem|job|responsibility|lookout
 ${PARTY} is? supplies|supplying|provides|providing|handles|handling|does|doing|digs|paints|patches|moves|removes|hauls|clears|buys|arranges|pulls|connects|sorts|sorting
 ${PARTY} to|will
 doing|do|does|handle his|her|their own`,
-  condition: `pending|assuming|contingent
+  if: `pending|assuming|contingent
 provided the|that|they|he|she|it+
 as|so long as
 only if|once
+but not till|until
 subject to
 dont|not order|start|begin|proceed *?2 until|till|before`,
-  proviso: 'if|once|after|when|until|unless|provided|must|first|depend~',
-  others: `by the|their|his|her
-their *? will|does|handles|terminates|connects|installs|finishes|programs|supplies|paints|hooks`,
-  narrow: 'just|alone|strictly, up|down to the, thats it|all',
-  negate: `no|nothing|none|neither|nor|without|cannot|cant|${NOT}|leave~|stay~|remain+|keep~|kept|retain~|reuse~
+  'if?':
+    'if|once|after|when|until|unless|provided|must|first|depend~|later|someday|tbd, next year|spring|time, can wait',
+  'only?': 'just|alone|strictly, up|down to the, thats it|all',
+  'not?': `no|nothing|none|neither|nor|without|cannot|cant|${NOT}|leave~|stay~|remain+|keep~|kept|retain~|reuse~
 unchanged|undisturbed|unpainted|unfinished|unaffected|intact|omit|omitted|omitting|avoid|avoiding
 separate|declined|responsible|responsibility|lack~|missing
 w / o
+[he|she|they|it|that wont|never|dont|doesnt] !include
+fine|good|ok|okay|solid|sound|dry|works|done except|other|apart
 be|is|are left
 left in|as|for|to
 instead of
 rather than
 in place|lieu of
 outside *?2 hours`,
-  party: PARTY + '|you|your|will',
-  '': `not|than only|just
+  'by?': `[${PARTY}|you|your|will] !be|also|take|add|include|need|require|not
+*ed|done|out|is|be _ by the|their|his|her`,
+  '': `not|than|wasnt|isnt only|just
+the|new stops
 only way|thing|problem|reason|option|because|just|one
 no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats
-no sense|use|shock|sweat|fun|offense|lie|argument|complaints|question|big*|need|chance|telling|fuss|stress
+no sense|use|shock|sweat|fun|lie|complaints|question|big*|need|chance|telling
 no rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|drama+|bother|answer|choice|point
 no matter|signal|cost|extra|thanks|one
 not sure|happy|thrilled
-not the end|best|first|worst|same|right|problem|issue
-as far as i|we
+not the end|first|same|right|problem|issue
+as far|long as i|im|ive|we|were|weve|my|youre
+got|have|at|to|from another|new|different job
+someone|somebody else *ed
+stop|stopping at *?2 supply|store|shop|office
 dont know|think
 or not
+even if
+no * charge+|fee|needed|required
 cash only
-not doing that again
 we|i|crew|team|work will
 skip sheathing|trowel~|hire|bin
 a|the|yard|yd|another|second|extra|mini skip
@@ -111,6 +125,3 @@ scope|stay~|put|as|remain+|ours|mine|him|her|them|alone|this|unchanged|nic|*self
 deeper|problem|responsibility|conversation|order|co|us|me|also|well`;
 
 export const STATED_EXCLUSIONS = 'is|are excluded, is|are not included';
-
-export const PUTS_WORK_OFF =
-  'later|wait|someday|fine|maybe|tbd|hold|own|if, next year|spring|time';

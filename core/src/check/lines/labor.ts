@@ -32,18 +32,17 @@ interface Crew extends Run {
 
 const WORKERS = `
 guy+|man|men|people|person+|worker+|tech|techs|technician+|lads|blokes|hands|fellas|helper+
-laborer+|labourer+|installers|electrician+|plumber+|painter+|carpenter+|roofers|fitters|masons
+laborer+|installers|electrician+|plumber+|painter+|carpenter+|roofers|fitters|masons
 tilers|joiners|sparkies|chippies|apprentices|journeymen|mechanics|flaggers|engineers|crew
 of us`;
 const WITH_THE_SPEAKER = `
 !told|called|asked|texted|showed|rang|to|for|with|at [me|myself and|&|+|plus] WORD|DIGITS|my|the|a|an
 both of us`;
 const NOT_WORK = `
-dry|dries|drying|cure~|soak+|sit+|wait|notice|ago|old|every|within|outage|shutoff|shutdown|closed
+dry+|drying|cure~|soak+|sit+|wait|notice|ago|old|every|within|outage|shutoff|shutdown|closed
 open|stay+|rated|rating|fire|battery|backup|timer|warranty|between|timed|failed|recoat|acclimate
 settle|later|late|early|ahead|advance|leaking|running|ran|runs|away`;
-const WORK =
-  'labor|labour|work|took|take+|spent|extra|more|additional|add+|another';
+const WORK = 'labor|work|took|take+|spent|extra|more|additional|add+|another';
 const WAITING = `
 leave it|them? for? _
 after _
@@ -121,7 +120,7 @@ function takeCrew(
 const isTotal = (figure: Figure): unknown =>
   ahead(figure.to, ALREADY_TOTAL) ||
   tokensIn(figure).some(token =>
-    ahead(token, 'man|manhours|mh+|mhrs|person|total|labor|labour'),
+    ahead(token, 'man|manhours|mh+|mhrs|person|total|labor'),
   );
 
 /** The nearest telling word decides between hours worked and hours of drying or waiting. */

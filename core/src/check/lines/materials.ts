@@ -24,11 +24,11 @@ import { decimal } from './decimal';
 import { crewOf } from './labor';
 
 const POSITIONS = `
-wide|tall|high|deep|long|thick|apart|away|higher|lower|left|short|back|centres|centers|oc|aff
+wide|tall|high|deep|long|thick|apart|away|higher|lower|left|short|back|centers|oc|aff
 times|trips|visits|places|spots|areas|sides|rooms|bedrooms|bathrooms|floors|stories|storeys
 things|ways|people|kids|tenants|ones|options|closer|further|square|layers|colors|colours`;
 const PLACED_BY = 'a|an|the|at|up|down|over|by|within|every|is|was|than|from';
-const SIZING_UNITS = 'foot|footer|gallon|yard|metre|meter|litre|liter';
+const SIZING_UNITS = 'foot|footer|gallon|yard|meter|liter';
 const SOLD_WHOLE =
   'heater|tank|cylinder|dumpster|skip|gate|ladder|door|vanity|ceiling+|tub';
 const LEADING_NAME = 2;

@@ -47,5 +47,5 @@ const restatesTheSum = ({ figure, most }: Labor, sum: number): unknown =>
   most === sum &&
   (behind(figure.from, 'the') ||
     walk(figure.to.next, 'prev', lengthOf(figure) + SUM_REACH).some(token =>
-      ahead(token, 'total*|all|altogether|man|labor|labour|('),
+      ahead(token, 'total*|all|altogether|man|labor|('),
     ));

@@ -1,4 +1,3 @@
-import { MONTH } from '../../quantities/dates';
 import { ahead, behind } from '../../quantities/phrases';
 import { measures } from '../../quantities/units';
 import { isOneOf, wordGroups, wordList } from '../../quantities/words';
@@ -53,19 +52,17 @@ const isExtent = ({ unit, to }: Mention): unknown =>
 
 /** Whether a second mention of a value says the same thing again. */
 export const restates = (one: Mention, other: Mention): boolean => {
-  if (!unitsAgree(one, other)) return false;
   if (one.unit && other.unit) return sameUnit(one, other);
   return (
     (sameThing(one, other) && sameKind(one, other)) ||
     !eitherWay(
       one,
       other,
-      ({ unit, kind, counts }, second) =>
-        (unit === MONTH
-          ? !second.figure.parts[1]
-          : kind === 'size' && second.kind !== kind && second.unit !== MONTH) ||
-        (isOneOf(kind, 'label ordinal') && measures(second.unit)) ||
-        (counts && (second.kind !== kind || second.unit)),
+      ({ kind, counts }, second) =>
+        (second.kind !== kind && (counts || kind === 'size')) ||
+        (second.unit &&
+          (counts || isOneOf(kind, 'label ordinal')) &&
+          second.kind !== 'label'),
     )
   );
 };

@@ -1,9 +1,8 @@
-import { POSSIBLE } from '../../quantities/certainty';
-import { isWhole, ratioOf } from '../../quantities/figure';
+import { ratioOf } from '../../quantities/figure';
 import { ahead } from '../../quantities/phrases';
-import { sameUnit } from './agreement';
+import { eitherWay, sameUnit } from './agreement';
 import { isJustOne } from './leftovers';
-import { affinity, isNamed, sameKind, type Mention } from './mentions';
+import { affinity, sameKind, type Mention } from './mentions';
 import { likeness, type Scorer } from './pairing';
 
 const ALIKE_ENOUGH = 4;
@@ -17,18 +16,15 @@ export const changes: Scorer = (said, wrote) => {
   const takenBack = said.figure.slip?.parts.some(
     part => part.value === wrote.value,
   );
-  const mayStandAlone =
-    said.price === POSSIBLE || isJustOne(said) || isJustOne(wrote);
   if (
     (said.price && ratioOf(said, wrote) > FARTHEST_RATIO) ||
-    (mayStandAlone && !takenBack && affinity(said, wrote) < SAME_SUBJECT)
+    (!takenBack &&
+      eitherWay(said, wrote, isJustOne) &&
+      affinity(said, wrote) < SAME_SUBJECT)
   )
     return 0;
   // A note's "in five twelve" or "at 3.6" may be a label, a time or a length.
-  const couldBeAnything =
-    !said.unit &&
-    !said.counts &&
-    !(isNamed(said) && isWhole(said) && wrote.kind === 'amount');
+  const couldBeAnything = !said.unit && !said.counts;
   const score =
     likeness(said, wrote) +
     (takenBack || couldBeAnything ? BENEFIT_OF_DOUBT : 0);

@@ -15,7 +15,6 @@ import {
   isContentWord,
   isPlural,
 } from '../../quantities/wordClasses';
-import { isOneOf } from '../../quantities/words';
 
 /** The terms around a quantity, each weighted by how closely it belongs to it. */
 export type Context = Map<string, number>;
@@ -39,7 +38,6 @@ const FARTHEST_RATIO = 20;
 const NAMED = 2;
 const ATTACHED = 1.5;
 const DISPUTED = 0.7;
-const FAINTEST = 0.1;
 const FADE_BY_TERM = 0.88;
 const FADE_AT_A_TURN = 0.3;
 
@@ -61,11 +59,9 @@ export const contextsOf = (figures: Figure[]): Context[] => {
     const sharesName =
       like &&
       !lengthOf(named) &&
-      !unsure &&
       ratioOf(figure, like) < FARTHEST_RATIO &&
-      from.at - lastName.to.at < REACH &&
       (!unit || unit === like.unit);
-    if (ownsName || named.from !== to) {
+    if (ownsName) {
       for (const { term } of tokensIn(sharesName ? lastName : named))
         raise(context, term, NAMED);
     }
@@ -74,16 +70,10 @@ export const contextsOf = (figures: Figure[]): Context[] => {
     const place = ahead(named.to, 'in|on|for|at|to the|a|an, in|on|for')?.to;
     const subject = behind(from, '* get+|need+|take+|:')?.from;
     for (const token of [place, subject ?? (!ownsName && from.prev)]) {
-      if (token && !token.figure) raise(context, token.term, ATTACHED);
+      if (token) raise(context, token.term, ATTACHED);
     }
     spread(context, figure, to, 'next', ownsName ? 1 : DISPUTED);
-    spread(
-      context,
-      figure,
-      from.prev,
-      'prev',
-      listed && lastOwned ? DISPUTED : 1,
-    );
+    spread(context, figure, from.prev, 'prev', 1);
     raise(context, roleBefore(figure.kind === 'label' ? from.prev : from), 1);
     if (lengthOf(named))
       [last, lastName, lastOwned] = [figure, named, ownsName];
@@ -114,21 +104,15 @@ const spread = (
   step: Step,
   weight: number,
 ): void => {
-  const { kind } = figure;
   // In "12 ft of 1/2 pex" both quantities are about the pex.
   let joinedTo: Figure | undefined = figure;
   for (const token of walk(origin, step, REACH, endsSentence)) {
     const { figure: other, term } = token;
-    if (weight <= FAINTEST) return;
     if (other) {
       // A label or a size tells one thing from another as a word does.
-      if (
-        joinedTo === figure ||
-        (other.kind !== kind && isOneOf(other.kind, 'label ordinal'))
-      )
+      if (joinedTo === figure || other.kind !== figure.kind)
         raise(context, `${other.parts.map(part => part.value)}`, weight);
-      if (!joinedTo && (other.kind !== 'label' || other.kind === kind))
-        weight *= FADE_AT_A_TURN;
+      if (!joinedTo && other.kind !== 'label') weight *= FADE_AT_A_TURN;
     } else if (isTurn(token)) {
       weight *= FADE_AT_A_TURN;
     } else if (term) {
@@ -143,14 +127,13 @@ const spread = (
 const ownsItsName = (figure: Figure, { from, to }: Run): unknown => {
   const before = figure.from.prev;
   const runsOn = to.figure || (to.next.figure && !isTurn(to));
-  const labelled =
-    (isContentWord(before) && !before.figure) || before.text === to.text;
+  const labelled = isContentWord(before) && !before.figure;
   return (
     from !== figure.to ||
     !runsOn ||
     !labelled ||
     ahead(from, 'wide|high|tall|deep|long|thick|apart') ||
-    (!figure.unit && isPlural(to.prev) && !isPlural(before))
+    (isPlural(to.prev) && !isPlural(before))
   );
 };
 

@@ -1,6 +1,6 @@
 import { LIKELY } from '../../quantities/certainty';
 import type { Figure } from '../../quantities/figure';
-import { isEvidentPrice, withItsRate } from '../../quantities/prices';
+import { withItsRate } from '../../quantities/prices';
 import { positionOf, type Token } from '../../quantities/tokens';
 import { isOneOf } from '../../quantities/words';
 import { checkCaps } from '../boundaries/checkCaps';
@@ -9,13 +9,7 @@ import type { FindingKind } from '../types';
 import type { Verdicts } from '../verdicts';
 import { inSmallestUnit, isForeignUnit } from './agreement';
 import { changes, contradicts, displaces } from './changes';
-import {
-  addsNothing,
-  dropped,
-  invented,
-  isCoveredBy,
-  repeats,
-} from './leftovers';
+import { addsNothing, dropped, isCoveredBy, repeats } from './leftovers';
 import type { Mention } from './mentions';
 import {
   keeps,
@@ -44,8 +38,8 @@ export const checkNumbers = (
     pairs.filter(([one, other]) => settled.add(one).add(other));
   const open = (mentions: Mention[]): Mention[] =>
     mentions.filter(mention => mention.firm && !settled.has(mention));
-  const owed = (): Mention[] =>
-    open(said).filter(({ figure, price }) => !isEvidentPrice(figure, price));
+  // A bare number that could be a price nearly always is one, if the draft leaves it out.
+  const owed = (): Mention[] => open(said).filter(mention => !mention.price);
   const strays = (): Mention[] =>
     open(wrote).filter(mention => !addsNothing(mention));
 
@@ -126,8 +120,7 @@ export const checkNumbers = (
       fault(isOneOf(one.kind, 'time label') ? 'changed' : 'unit', one, other);
   }
   for (const one of dropped(owed(), draft)) fault('dropped', one);
-  for (const other of invented(strays(), note))
-    fault('invented', undefined, other);
+  for (const other of strays()) fault('invented', undefined, other);
 
   const kept = [...equal, ...converted, ...again].filter(
     ([{ figure, firm }, other]) =>

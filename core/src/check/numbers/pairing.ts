@@ -82,10 +82,9 @@ export const plausible = (one: Mention, other: Mention): unknown => {
   if (!one.unsure) return true;
   if (!ahead(one.from, SOUNDALIKES))
     return (
-      (one.kind !== 'ordinal' || kind !== 'amount') &&
-      (sameUnit(one, other) || (!unit && sameThing(one, other)))
+      sameUnit(one, other) && (one.kind !== 'ordinal' || kind !== 'amount')
     );
-  if (kind === 'ordinal' || one.kind === 'size') return sameKind(one, other);
+  if (kind === 'ordinal') return false;
   if (one.unit) return sameUnit(one, other);
   return isNamed(one)
     ? sameThing(one, other)

@@ -1,12 +1,10 @@
 import { LIKELY, PLAIN, POSSIBLE } from '../../quantities/certainty';
-import { around, behind } from '../../quantities/phrases';
-import { isRate, rateAfter } from '../../quantities/prices';
-import { measures } from '../../quantities/units';
+import { behind } from '../../quantities/phrases';
+import { isRate } from '../../quantities/prices';
 import { isNamed, type Mention } from './mentions';
 
 const LEADS_TO_A_SUM = 'for|at|PAUSE|about|approximately|around|roughly';
 const SMALLEST_SUM = 20;
-const SMALLEST_RATE = 5;
 
 /** A draft's number is a price if it is plainly money, or is the price that the note named. */
 export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
@@ -16,7 +14,6 @@ export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
     if (price) named.set(key, price);
     else if (firm) quantities.add(key);
   }
-  const weighs = said.some(mention => mention.unit === 'lb');
 
   return wrote => {
     const { key, price, unit, value, from } = wrote;
@@ -24,27 +21,15 @@ export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
     const rate = price && isRate(wrote);
     if (price === PLAIN) return true;
     if (quantities.has(key)) return spoken && rate;
-    if (!spoken)
-      return rate && !unit && (price === LIKELY || behind(from, 'at'));
+    if (!spoken) return rate && price === LIKELY;
 
     // A number of nothing, or of pounds.
     const bare =
-      wrote.kind === 'amount' &&
-      wrote.firm &&
-      (!unit || unit === 'lb') &&
-      !isNamed(wrote);
+      wrote.kind === 'amount' && (!unit || unit === 'lb') && !isNamed(wrote);
     if (spoken > POSSIBLE) return bare || price;
 
     // The note may have meant a price, so it depends on how the draft treats the number.
-    if (unit && weighs) return false;
-    if (value < SMALLEST_SUM)
-      return (
-        rate &&
-        value >= SMALLEST_RATE &&
-        (measures(rateAfter(wrote)?.tag ?? '', 'length area time')
-          ? behind(from, 'at|is')
-          : !unit && around(wrote, 'at _ each|apiece'))
-      );
+    if (value < SMALLEST_SUM) return rate && behind(from, 'at|is');
     return (
       rate ||
       price === LIKELY ||

@@ -1,7 +1,6 @@
 import { isWhole } from '../../quantities/figure';
 import { behind } from '../../quantities/phrases';
 import { indexBy, nearby } from '../lists';
-import { isPlaceTerm } from '../terms';
 import { eitherWay, sameUnit, unitsAgree } from './agreement';
 import type { Role } from './context';
 import { affinity, sameKind, weightOf, type Mention } from './mentions';
@@ -75,58 +74,34 @@ const traded: CrossTest = (said, wrote, otherSaid, otherWrote) => {
   return couldTrade && wordsCross(said, wrote, otherSaid, otherWrote);
 };
 
-const went = (
-  said: Mention,
-  origin: Role,
-  wrote: Mention,
-  target = origin,
-): number => +(weightOf(said, origin) * weightOf(wrote, target) > 0);
-
 const wordsCross: CrossTest = (said, wrote, otherSaid, otherWrote) => {
-  const eitherWent = (origin: Role, target?: Role): number =>
-    went(said, origin, wrote, target) ||
-    went(otherSaid, origin, otherWrote, target);
-  const oneField = wrote.from.all === otherWrote.from.all;
+  const oldBecame = (role: Role): number =>
+    weightOf(said, 'OLD') * weightOf(wrote, role) +
+    weightOf(otherSaid, 'OLD') * weightOf(otherWrote, role);
   // The old size told in the reason, and the new one in the scope.
   if (
-    !oneField &&
-    eitherWent('OLD') &&
-    !eitherWent('OLD', 'NEW') &&
-    !eitherWent('NEW', 'OLD')
+    wrote.from.field !== otherWrote.from.field &&
+    oldBecame('OLD') &&
+    !oldBecame('NEW')
   )
     return false;
 
-  const alike =
-    sameKind(wrote, otherWrote) &&
-    (wrote.kind === 'time' ||
-      sameUnit(wrote, otherWrote) ||
-      (said.unit && sameUnit(said, otherSaid)));
-  const fit =
-    oneField && eitherWay(wrote, otherWrote, isReplacement)
-      ? (one: Mention, other: Mention) =>
-          went(one, 'OLD', other) || went(one, 'NEW', other)
-      : affinity;
-  return (
-    fit(said, otherWrote) +
-      fit(otherSaid, wrote) -
-      fit(said, wrote) -
-      fit(otherSaid, otherWrote) >
-      (alike ? MARGIN_IF_ALIKE : MARGIN_IF_UNLIKE) ||
-    (alike &&
-      tookPlaceOf(said, wrote, otherSaid, otherWrote) &&
-      tookPlaceOf(otherSaid, otherWrote, said, wrote))
-  );
+  const gain =
+    affinity(said, otherWrote) +
+    affinity(otherSaid, wrote) -
+    affinity(said, wrote) -
+    affinity(otherSaid, otherWrote);
+  return sameKind(wrote, otherWrote)
+    ? gain > MARGIN_IF_ALIKE ||
+        (tookPlaceOf(said, wrote, otherSaid, otherWrote) &&
+          tookPlaceOf(otherSaid, otherWrote, said, wrote))
+    : gain > MARGIN_IF_UNLIKE;
 };
 
-/** Whether a place that clearly had one quantity in the note clearly has the other in the draft. */
+/** Whether a term that clearly had one quantity in the note clearly has the other in the draft. */
 const tookPlaceOf: CrossTest = (said, wrote, otherSaid, otherWrote) =>
   [...said.near()].some(
     ([term, weight]) =>
       weight - weightOf(otherSaid, term) > CLEAR_LEAD &&
-      weightOf(otherWrote, term) - weightOf(wrote, term) > CLEAR_LEAD &&
-      isPlaceTerm(term),
+      weightOf(otherWrote, term) - weightOf(wrote, term) > CLEAR_LEAD,
   );
-
-/** In "replace the 1/2 lines with 3/4 lines" the other words are about both, and only old and new tell. */
-const isReplacement = (old: Mention, fresh: Mention): unknown =>
-  behind(fresh.from, 'with *?') && went(old, 'OLD', fresh, 'NEW');
