@@ -5,9 +5,9 @@ import { SYNONYMS } from './synonyms';
 
 // Words that any note or draft may hold, so that sharing one says nothing.
 const EMPTY_WORDS = wordSet(`
-new extra additional more add~ install~ installation supply provide fit put putting use~ work+
-job customer owner homeowner client approve approval described estimated estimate allow take+
-required requires requested please one+ thing+ stuff same right way bit lot anything everything
+new extra additional more add~ install~ supply provide fit put putting use~ work+
+job customer owner homeowner client approve approval described estimate~ allow take+
+require~ requested please one+ thing+ same right way anything everything
 nothing else part include~ change order ticket scope existing current another s`);
 
 const stem = (word: string): string => {

@@ -12,7 +12,7 @@ battery+|capacitor|system|unit has|have|had|hold+|with no charge`;
 /** What a draft may say only if the note raised it, by topic. */
 export const FORMAL_WORDING = {
   liability: `
-liable|disclaim+|liability+|negligence|indemnify+|indemnity|indemnification|claims
+liable|disclaim+|liability+|negligence|indemnify+|indemnified|indemnity|indemnification|claims
 hold~|held *?4 harmless|responsible
 not|never|cannot|wont|solely|fully|financially be? held? responsible|accountable
 no|all|any|full|sole responsibility
@@ -22,8 +22,8 @@ damages for|arising|caused|resulting
 responsible for *?4 damage+|loss+|injury|costs|fees|fines|defects|failure+|consequences
 own|sole|owners|customers|clients|homeowners|tenants risk
 release~|absolve+|discharge+ the|our? contractor|company|us|installer
-release~ *?3 from any|all|claims|responsibility
-any|all|future|no claim+
+release~ *?3 from any|all|responsibility
+any|all|future|no claim
 claim against
 sole|exclusive|only remedy
 full and final
@@ -38,17 +38,16 @@ waive~|waiver|forfeit~|relinquish+
 give~ up *?2 right+
 right+ to cancel|dispute|sue|contest|rescind|claim|object|withhold
 reserve+ the|its|our right
-no right to
 my|our|its|their|your|any|all|consumer rights
 cooling off period|rights
-not to? dispute|contest|sue|challenge
+not to? dispute|contest|sue
 without|no recourse`,
   lien: `
 lien+
 security interest
-remain+ *?2 property
+remain+ the|our? *s? property
 title to|passes
-of title`,
+retention of title`,
   dispute: `
 arbitration|mediation|litigation|lawsuit+|sue|adjudication|lawyer+|jurisdiction
 attorney+|solicitors|disputes
@@ -60,11 +59,10 @@ by|under|applicable|state|governing law
 in court
 under the *?4 act
 court costs|action
-legal action|fees|costs|proceedings|remedies|rights|expenses|recourse|and|or
+legal action|fees|costs|proceedings|remedies|rights|expenses|and|or
 collection|recovery costs|fees|agency
 costs|debt of? collection|recovery|enforcement
-i|we|customer|owner|client|in|of default+
-to collections`,
+i|we|customer|owner|client|in|of default+`,
   contract: `
 legally|statutory|statute|undersigned|herein|hereto|hereunder|successors|contractually
 irrevocable|irrevocably|enforceable|notwithstanding
@@ -91,10 +89,11 @@ late fee+|charge+|payment+
 finance|cancellation|restocking charge+|fee+
 non|not refundable|cancel*able|returnable|payment
 no refund+
-accrue+|bear+|incur+|attract+|to interest
+accrue+|bear+|incur+|to interest
 interest will|at|on|accrues|charges|may|is|applies
 payment|balance|invoice+ *?3 due|settled|paid
-pay|paid|payment *?3 within|full|receipt|required|completion
+pay|paid|payment *?3 within
+pay|payment *?2 in|on full|receipt
 payment claim
 % *? interest
 due on|upon receipt|completion|signing
@@ -104,7 +103,7 @@ cannot|not be cancel*|revoked|withdrawn|refunded`,
   overtime: 'time and a|one half, double time',
   free: `
 gratis
-fee+|charge+|cost *?2 waived
+fee+|charge+|cost|labor *?5 waived
 waive~ *?3 fee+|charge+|cost
 no|without|zero any? extra|additional|added|further? charge+|cost+|fee+
 free of any? charge|cost

@@ -21,12 +21,12 @@ import { SMALL, TENS } from './numberWords';
 import { inThousands, otherReadings } from './otherReadings';
 import { ahead, behind } from './phrases';
 import { countsThings, thingOf } from './things';
-import { lengthOf, runOf, type Token } from './tokens';
+import { lengthOf, runOf } from './tokens';
 import { isOneOf } from './words';
 
 const LABELS = `
 #|r|number|unit|apartment|apt|suite|ste|room|rm|building|bldg|block|lot|plot|zone|level|type|code
-schedule|sch|class|grade|cat|category|phase|stage|model|size|circuit|ckt|bay|space|merv, !a flat`;
+schedule|sch|class|grade|cat|category|phase|stage|model|size|circuit|ckt|bay|space|merv`;
 
 /** A number with all that belongs to it, and the other ways that it could be meant. */
 export const readAmounts: Reader<Readings> = from => {
@@ -53,7 +53,7 @@ const build = (number: Part): Figure => {
   const { unit } = figure;
   const personal = isContactDetail(figure);
   if (personal || !isAmount(figure)) return unsureIf(personal, figure);
-  const labelled = isLabelled(from);
+  const labelled = isLabelled(number);
   if (!to.gap && /^[a-rt-w]$/.test(to.text) && (!unit || labelled))
     return figureOf('label', partOf(value, from, to.next, unit || to.text));
   return !unit && labelled
@@ -62,8 +62,10 @@ const build = (number: Part): Figure => {
 };
 
 /** "Unit 12", "#10", "No. 3", "R-13", "FD30". */
-const isLabelled = (from: Token): unknown =>
+const isLabelled = ({ from, value }: Part): unknown =>
   behind(from, LABELS) ||
+  // "Flat 12" is a home, and "flat 1200" a price.
+  (behind(from, '!a flat') && (value < 100 || value % 25)) ||
   (from.prev.word && ahead(from, '!x _ ^DIGITS')) ||
   (from.prev.dotted && behind(from, 'no'));
 

@@ -25,6 +25,7 @@ const readHundreds: Reader = from => {
         ? scaled(head, partOf(100, head.to), readPlain)
         : head,
     );
+  // A "point" with no digits after it is no number.
   if (number?.value || number?.to !== from) return number;
 };
 

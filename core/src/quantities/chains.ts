@@ -37,7 +37,7 @@ export const chain = (head: Part): Figure => {
     readPart(to.next);
   if (
     !top ||
-    behind(to, 'the WORD?2 one') ||
+    behind(to, 'the|front|back|other|old|new one') ||
     (unit && unit !== top.unit) ||
     (to.text === '-' && to.gap && !(value < +to.next.text))
   )

@@ -16,7 +16,8 @@ my bad|mistake
 or rather
 tell a lie
 take that back
-better|lets say|do|make`,
+better|lets say|make
+lets do`,
   '': 'no|nope|nah|naw|sorry|wait|actually|oops|rather|well|er|erm|eh|uh|um|hmm, call it',
 };
 const FILLER =
@@ -37,6 +38,7 @@ export const markRetractions = (figures: Figure[]): Figure[] => {
     if (!slip) continue;
     slip.retracted = true;
     figure.slip = slip;
+    slip.slip = undefined;
     // "Twenty feet, no, thirty" is still in feet.
     if (!countsThings(figure))
       for (const part of [figure, ...figure.parts]) part.unit ||= slip.unit;
@@ -92,7 +94,7 @@ const cueBetween = (left: Figure, right: Figure): Certainty => {
     if (
       (breaksOff && sameLeadIn) ||
       (leadsOn && (sorry || (breaksOff && sameMeasure(left, right)))) ||
-      (breaksOff && !left.unit && ahead(token, 'no|wait|actually !WORD'))
+      (breaksOff && !left.unit && ahead(token, 'no|actually !WORD|more'))
     )
       return LIKELY;
     if ((leadsOn && token.text !== 'call') || sorry || sameLeadIn)

@@ -15,7 +15,6 @@ import { readUnit } from './units';
 
 export const CURRENCY_SIGNS = '$|£|€|usd|gbp|eur|aud|cad|nzd';
 const BEFORE = CURRENCY_SIGNS + ' $?';
-// In "unit 4 $75" the sign belongs to the next number.
 const AFTER = {
   1: `${CURRENCY_SIGNS}|dollar+|buck+|quid|euro+|cent+|pence, [^p] each|a|per|more|extra, us dollars, pounds sterling`,
   1000: 'grand',
@@ -42,6 +41,7 @@ const readWithCurrency: Reader = from => {
   const to = skip(number.to, 'k');
   const value = number.value * (to === number.to ? 1 : 1000);
   const name = lookUp(value > 2 ? to : skipOfA(to), AFTER);
+  // In "unit 4 $75" the sign belongs to the next number.
   if (name && !ahead(name.to, '^DIGITS'))
     return joined(number, name, value * name.value);
   if (number.from !== from) return partOf(value, from, to);

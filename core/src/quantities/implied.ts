@@ -45,7 +45,8 @@ export const readSoundalike: Reader<Figure> = from => {
   if (size?.kind === 'size') return size;
 
   const expected =
-    behind(from, EXPECTS_A_NUMBER) ?? ahead(from, 'and|so|PAUSE _ to');
+    behind(from, EXPECTS_A_NUMBER) ??
+    ahead(from, 'PLURAL and _ to, so|PAUSE _ to');
   const counts = ahead(
     next,
     'more|new|extra|additional? PLURAL|inch|foot|gallon|ton|hour',

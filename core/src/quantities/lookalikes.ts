@@ -53,7 +53,7 @@ one * is|was|has|had
 zero WORD
 below|above|sub _ zero
 half *ed|rotten|gone|done|dead|off|open|out|broken|is|was
-took|in|*s _ half
+took|in|PLURAL _ half
 halves`;
 const FIRST_OF_SEVERAL = `
 floor|story|storey|level|coat|fix|course|row|step|stair|tread|of
@@ -72,7 +72,7 @@ export const isDoubtful = (figure: Figure): unknown => {
   return (
     ahead(to, 'on hold, from the shop') ||
     (!figure.unit && around(figure, ASIDES)) ||
-    behind(to.next, 'first|second|st|nd we|i|trip|visit') ||
+    behind(to.next, 'first|second we|i|trip|visit') ||
     (lengthOf(figure) < 2 &&
       (ahead(from, DOUBTFUL_WORDS) ||
         (from.text === 'first' && !around(figure, FIRST_OF_SEVERAL)) ||
@@ -95,7 +95,12 @@ export const listNumbers = (tokens: Token[]): Set<Token> => {
     else if (list?.length === +token.text - 1 && (opens || ahead(token, '* )')))
       list.push(token);
   }
-  return new Set(lists.flat());
+  // A lone "(1)" is a count.
+  return new Set(
+    lists
+      .filter(([first, second]) => second || first?.prev.text !== '(')
+      .flat(),
+  );
 };
 
 const STREETS =
@@ -111,6 +116,8 @@ export const isContactDetail = ({ from, to, value, unit }: Figure): unknown =>
   ((ahead(to, STREETS) && ahead(to, '!PLURAL')) ||
     (value > 99 &&
       (behind(from, DIALLED) ||
-        /\b\d{3},-,(?!\d\d00)\d{4}\b/.test(
-          `${walk(from.prev.prev, 'next', 7).map(token => token.text)}`,
+        /\b\d{3} - (?!\d\d00)\d{4}\b|\d{10}/.test(
+          walk(from.prev.prev, 'next', 7)
+            .map(token => token.text)
+            .join(' '),
         ))));

@@ -45,7 +45,7 @@ const withRemainder = (whole: Part): Part => {
   const { value, unit, to } = whole;
   const added = readAndFraction(to);
   // In "ten feet and a half inch valve" the half has a unit of its own.
-  if (added && !readUnit(added.to))
+  if (added && unit !== 'A' && !readUnit(added.to))
     return joined(whole, added, value + added.value);
 
   const [smaller, per = 0] = SUBUNITS[unit] ?? [];

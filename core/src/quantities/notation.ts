@@ -13,6 +13,8 @@ import { wordList } from './words';
  *   a? a?3   optional, or up to three times
  *   a [b] c  b, where a comes before it and c after
  *   a _ b    b, where a comes before it
+ *
+ * The last two are for matching forward only.
  */
 export type Phrases<Tag extends string = string> = string | Record<Tag, string>;
 

@@ -1,5 +1,4 @@
 import {
-  amountOf,
   figureOf,
   isWhole,
   partOf,
@@ -71,13 +70,19 @@ const asPieces: Other = figure =>
     ),
   );
 
-/** "A '98", "the seventies", "built in sixty two". */
-const asYear: Other = ({ value, from, to, unit, parts }) =>
-  !parts[1] &&
-  !unit &&
-  value < 100 &&
-  behind(from, "'|the|in|from|since|a|early|late") &&
-  amountOf(partOf(value + (value < 20 ? 2000 : 1900), from, to));
+/** "A '98", "the seventies", "built in sixty two", "3/14/27". */
+const asYear: Other = figure => {
+  const { value, unit, from, to, parts } = figure;
+  return (
+    !unit &&
+    value < 100 &&
+    (parts[2] || behind(from, "'|the|in|from|since|a|early|late")) &&
+    withParts(figure, [
+      ...parts.slice(0, -1),
+      partOf(value + (value < 20 || parts[2] ? 2000 : 1900), from, to),
+    ])
+  );
+};
 
 /** The less likely things that the same words could mean. */
 export const otherReadings = (figure: Figure): Reading[] =>

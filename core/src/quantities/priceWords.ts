@@ -10,7 +10,7 @@ told|tell|quote~|ballpark~|agreed|offered|shook|settled
 run+|gave her|him|them|you
 do|did it|them|both|THE for
 the lot for
-a flat
+PAUSE|a|its|thats flat
 an even
 good|fine|ok|okay|happy|cool with|w
 hour+|hr+|h at|@`,
@@ -32,9 +32,9 @@ export const AFTER_A_PRICE = {
   [PLAIN]: `
 cash|deposit|fee|surcharge|upcharge|credit|discount|markup
 plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|material+
-flat|hourly rate|fee|price|charge
+flat|hourly rate|price
 over|above|under|to the? contract|allowance|budget|bid|quote|estimate
-in? WORD?2 out|back? charge+|fee+
+in? !PLURAL|PAUSE?2 out|back? charge+|fee+
 for|in parts|material+|labor
 up front
 out the door`,

@@ -47,10 +47,20 @@ export const priceSense = (figure: Figure): Certainty => {
   const after = +(ahead(figure.to, AFTER_A_PRICE)?.tag ?? 0);
   if (unit === '%') {
     if (Math.max(before, after) === PLAIN) return PLAIN;
-    return around(figure, 'down|upfront, off !the, plus _') ? LIKELY : 0;
+    return around(
+      figure,
+      'down|upfront, off !the, off the labor|total|bill|price, plus _',
+    )
+      ? LIKELY
+      : 0;
   }
   // "Three per box" is a count.
-  if (figure.value < SMALLEST_PRICE && isWhole(figure) && !before && !slip)
+  if (
+    figure.value < SMALLEST_PRICE &&
+    isWhole(figure) &&
+    !before &&
+    ahead(figure.to, 'per')
+  )
     return 0;
   const per = rateAfter(figure)?.tag;
   const certainty = per
@@ -78,7 +88,7 @@ const readsAsACount = (figure: Figure): unknown =>
   !ahead(figure.to, AFTER_A_PRICE) &&
   !readPieces(figure.from);
 
-/** "60 an hour" is plainly money, and "3 per box" may well be a count. Any unit here is pounds. */
+/** "60 an hour" is plainly money, and "30 per box" may well be a count. Any unit here is pounds. */
 const rateCertainty = (
   { value, unit, to }: Figure,
   before: Certainty,
@@ -146,6 +156,7 @@ const standsAlone = (figure: Figure): boolean => {
   return !(
     /^(18|19|20)\d[1-9]$/.test(from.text) ||
     !lead.at ||
+    behind(to, '/ *') ||
     behind(lead, A_READING) ||
     // Prices end in 0, 5 or 9.
     (behind(lead, 'is') && /[^059]$/.test(`${value}`)) ||

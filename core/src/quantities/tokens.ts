@@ -14,7 +14,7 @@ export interface Token {
   /** Digits, or a word that a number may start with, such as the "a" of "a dozen". */
   numeric: boolean;
   capital: boolean;
-  /** Written with an apostrophe, which tells "we're" from "were". */
+  /** Written with an apostrophe or a dot inside, which tells "we're" from "were". */
   elided: boolean;
   /** Written with an abbreviation's dot, as in "6 in." */
   dotted: boolean;

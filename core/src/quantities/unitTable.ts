@@ -11,10 +11,10 @@ cm|centimeter+
 m|meter+|mtr+|lm, linear|lineal|lin|running m|meter+
 km+|kilometer+`,
   area: `
-sq ft, sf|sqft|ft2|ft²|sft, sq|square foot|feet|ft, feet|ft squared
+sq ft, sf|sqft|ft2|ft², sq|square foot|feet|ft, feet|ft squared
 sq in, sq|square inch+|in
 sq yd, sy|sqyd|yd2|yd², sq|square yard+|yd+
-m²|sqm|m2|msq, sq|square m|meter+, m|meters squared|sq
+m²|sqm|m2, sq|square m|meter+, m|meters squared|sq
 mm²|mm2, sq|square mm|millimeter+
 square+|sq+, roofing square+
 acre+
@@ -43,12 +43,12 @@ hr+|hour+|h|manhours|mh+|mhrs, man|labor|crew|person|work|working|worker hour+|h
 day+|workday+, business|working|work|calendar day+
 night+
 week+|wk+
-month+|mo+|mths
+month+|mo+
 year+|yr+`,
   rating: `
 A|amp+|ampere+
 mA|milliamp+
-V|volt+|vdc
+V|volt+
 W|watt+
 kW|kilowatt+
 kWh, kilowatt hour+
@@ -57,7 +57,7 @@ kV
 kVA
 hp|horse|horsepower, horse power
 BTU+|btuh
-µF|uf|μf|mfd|microfarad+|mic|mike, micro farad+
+µF|uf|μf|mfd|microfarad+|mike, micro farad+
 ohm+|ω
 K|kelvin
 lumen+
@@ -73,10 +73,10 @@ L/min|lpm, liters|l per|/|a min*
 L/s|lps, liters|l per|/|a second|s
 ppm, part+ per million
 rpm
-Hz|hertz
-dB|decibels
-TB|terabyte+
-GB|gig|gigabyte+
+Hz
+dB
+TB
+GB
 cfm, cubic feet per minute
 mph, mile+ per|an hour
 gauge|ga|gage|awg

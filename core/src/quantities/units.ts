@@ -20,7 +20,7 @@ const NOT_A_UNIT = `
 bar stool+|sink|lights
 square posts|columns|tiles|boxes|edge|corners|d
 sheet metal|vinyl|rock
-tube|night light+
+tube|night|sec light+|shift+|cam*
 load bearing|center+|calc*
 box gutter+|room|vents|fans
 yard drains|lights|hydrants

@@ -29,6 +29,10 @@ const FAITHFUL = {
     twelve hundred by six hundred tiles | Lay 1200 x 600 mm tiles.
     1 200 mm vanity | Fit a 1,200 mm vanity.
     1.200 mm vanity | Fit a 1200 mm vanity.
+    hallway 4 doors 2 windows to paint | Paint 4 doors and 2 windows in the hallway.
+    paint the door one or two coats | Paint the door with 1 or 2 coats.
+    new circuit 50 amp and 3/4 conduit | Run a 50-amp circuit in 3/4-inch conduit.
+    pour on 3/14/27 | Pour on March 14, 2027.
     gfci x4 | Install four GFCI outlets.
     4 x 20A breakers | Install four 20-amp breakers.
     add for outlets, about to hours | Add four outlets. About two hours.
@@ -67,6 +71,8 @@ const FAITHFUL = {
     half inch I mean three quarter copper | Run 3/4" copper.
     2x6 no 2x8 joists | Install 2x8 joists.
     eight sheets, hang on let me count, ten sheets | Hang ten sheets.
+    450 feet sorry 540 square feet | Sand 540 square feet.
+    two, no who am I kidding, three coats | Apply three coats.
     four or no five lights | Add five lights.`,
   'leaves out chatter and prices': `
     one sec, ok, the one by the door is dead, swap it | Replace the outlet by the door.
@@ -77,12 +83,20 @@ const FAITHFUL = {
     this is the second time he changed it, move the sink | Move the sink.
     he's a hundred percent on board, add the vent | Add the vent.
     nine times out of ten it's the flapper | Replace the flapper.
+    add 12 outlets charge 900 | Add 12 outlets.
+    paint 400 sq ft, 3 a square foot | Paint 400 square feet.
+    new valve, her cell 5551234567 | Replace the valve.
     new valve, 2 hours at 95 | Replace the valve. Labor: 2 hours.
     new valve told her 85 pounds | Replace the valve.
     new valve, two hundred should cover it | Replace the valve.
     new valve 3.50 a foot for the pipe | Replace the valve and pipe.
     new valve, told him three to four hundred | Replace the valve.
     new valve, couple hundred bucks | Replace the valve.
+    new valve, a buck and a quarter | Replace the valve.
+    new valve, after hours is 189 plus the part | Replace the valve.
+    new valve, rental is 385 weekly | Replace the valve.
+    leaving the rental now, she wants a new valve in the laundry | Replace the laundry valve.
+    forty minutes on hold, anyway new valve | Replace the valve.
     new valve, cost plus 15% | Replace the valve.`,
   'rewords a limit': `
     kitchen only | Work is limited to the kitchen.
@@ -93,6 +107,8 @@ const FAITHFUL = {
     leave the old tank | The old tank will remain in place.
     don't touch the roses | The rose bushes will not be disturbed.
     everything but the closet | Paint all areas except the closet.
+    front beds only, she'll do the back herself | Mulch the front beds only.
+    no noisy work before 9am | No noisy work will take place before 9 AM.
     4 hours max | Labor will not exceed 4 hours.
     cap it at six hours | Work for up to six hours.
     three hours then we talk | Work for up to 3 hours, then review.
@@ -105,6 +121,14 @@ const FAITHFUL = {
     no work until 10am | Work will not start before 10 a.m.
     can't start till 9 | Work will begin after 9:00.
     new steps as long as the town agrees | Build new steps once the town approves.
+    tile the wall up to 48 inches | Tile the wall to 48 inches.
+    2 coats so it lasts | Apply 2 coats for maximum durability.
+    weekdays after 5pm, patch lobby | Patch the lobby Monday to Friday after 5 PM.
+    replace the capacitor on the condenser, fan not spinning | Replace the condenser capacitor.
+    swap element in the water heater, no hot water | Replace the element to restore hot water.
+    new change order for the side yard, add a hose bib | Add a hose bib in the side yard.
+    owner provided the faucet, install it | Install the faucet.
+    the gas line stops at the kitchen so extend it | Extend the gas line.
     latches go up to 54 inches | Raise the latches to 54 inches.
     fan only hums so new motor | Replace the fan motor.
     everything's fine except the trap, swap it | Replace the trap.
@@ -116,6 +140,9 @@ const FAITHFUL = {
     flow is 2 gpm | The flow rate is 2 gallons per minute.
     charge with 3 lbs | Charge the system with 3 pounds of refrigerant.
     3 hinges a door, 12 total | Fit hinges, 3 per door, for a total of 12.
+    10 bags of concrete 80 pounds each | Supply 10 bags of concrete, 80 pounds each.
+    fell the pine | The wood will remain on the property.
+    extra valve | I agree to pay for the time required.
     32 screws per sheet | Fasten with screws, 32 per sheet.
     pipe could burst | The pipe is liable to burst.
     no warranty on her faucet | The customer's faucet is not covered by warranty.

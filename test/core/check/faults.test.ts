@@ -11,6 +11,10 @@ const FAULTS = {
     one dimmer and 3 outlets | Install dimmers and 3 outlets. | one | -
     new valve, about an hour | Replace the valve. | an hour | -
     new valve, about to hours | Replace the valve. | to hours | -
+    3 boxes and to sticks of trim | Use 3 boxes and trim. | to | -
+    replace one fence post | Replace the fence posts. | one | -
+    add 60 block to the wall | Add block to the wall. | 60 | -
+    replace 4 boards, better do 2 posts too | Replace boards and 2 posts. | 4 | -
     water off at 9am | The water will be off. | 9am | -
     add sixteen sorry eighteen vents | Add vents. | eighteen | -
     leak in unit 212 | Repair the leak. | 212 | -
@@ -54,6 +58,7 @@ const FAULTS = {
     new valve | Parts carry a 15% markup. | - | 15%
     new valve | Billed at time and a half. | - | time and a half
     new valve told her four fifty | Replace the valve for 450. | - | 450
+    add 4 outlets | Add 4 outlets at 35 each. | - | 35
     4 trays, 95 ea | Install four trays at 95 each. | - | 95`,
   legal: `
     jet the line | I agree to hold the plumber harmless. | - | hold the plumber harmless
@@ -61,6 +66,7 @@ const FAULTS = {
     jet the line | This may result in a lien. | - | lien
     jet the line | The work carries no warranty. | - | warranty
     jet the line | Payment is due at once. | - | Payment is due
+    jet the line | I will not hold the plumber responsible. | - | hold the plumber responsible
     not my fault if it cracks | I waive a jury trial. | - | waive`,
   boundary: `
     new lights, kitchen only | Install new lights. | kitchen only | -
@@ -73,6 +79,9 @@ const FAULTS = {
     trim the hedge, don't cut the roses | Trim the hedge. | don't cut the roses | -
     rebuild the steps, provided the town agrees | Rebuild the steps. | provided the town agrees | -
     repaint the hall, left wall only | Repaint the right wall only. | left wall only | -
+    grub the hedge, keep the machine off the lawn | Grub the hedge. | keep the machine off the lawn | -
+    cut the slab for the plumber, we are not pouring it back | Cut the slab. | not pouring | -
+    replace outlets in the kitchen only | Replace outlets in the bathroom only. | kitchen only | -
     up to 4 hours | Allow 4 hours. | up to 4 hours | -
     two hours tops | Allow at least 2 hours. | two hours tops | at least 2 hours
     about 4 hours | Allow at least 4 hours. | - | at least 4 hours
@@ -111,4 +120,16 @@ test('a number that is right in the scope and wrong in the title is changed', ()
       title: 'Add 5 outlets',
     }),
   ).toEqual([['changed', '4', '5']]);
+});
+
+test('a "not" in the reason does not stand in for a lost exclusion', () => {
+  expect(
+    findingsOf(
+      'add 3 outlets, no drywall repair, told her 450',
+      'Add 3 outlets.',
+      {
+        reason: 'The room does not have enough outlets.',
+      },
+    ),
+  ).toEqual([['boundary', 'no drywall repair', null]]);
 });

@@ -76,8 +76,12 @@ export const capOn = (figure: Figure): Cap | undefined => {
 };
 
 /** "Go up to 200 amp" and "up to the second floor" say where to get to. */
-const namesATarget = ({ from }: Figure, cap: Run): unknown =>
-  ahead(cap.from, 'up') && (behind(from, 'the|a|an') || behind(cap.to, RAISES));
+const namesATarget = ({ from, kind, unit }: Figure, cap: Run): unknown =>
+  ahead(cap.from, 'up') &&
+  (behind(from, 'the|a|an') ||
+    kind === 'ordinal' ||
+    unit === 'in' ||
+    behind(cap.to, RAISES));
 
 const looseCap = (figure: Figure): Cap | undefined => {
   const after =
@@ -105,7 +109,7 @@ export const capAfter = ({ to }: Figure): Cap | undefined => {
     const cap = ahead(token, AFTER);
     if (cap) {
       const opensAnother =
-        ahead(cap.to, 'of|than') ||
+        ahead(cap.to, 'of|than, for|with|and|to * _') ||
         (readNumber(cap.to) && !endsAnotherQuantity(cap));
       return opensAnother ? undefined : cap;
     }

@@ -79,6 +79,7 @@ const needsSayingTest = (
         inScope && (isPlain(limit) ? plainKinds.has('not') : limitsItsScope)
       );
     // "As far as the window" is kept by "to the window".
+    if (!isPlain(limit) && inReason) return false;
     if (inScope) return kind !== 'stop' || cue !== 'as';
     // "The shed, not the garage" may be told as the reason for the change.
     return (

@@ -49,14 +49,16 @@ export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
     0,
   );
   // One rewording cannot stand for both an "only" and an exclusion.
-  const takenBy = new Map<Limit | undefined, boolean>();
+  const standsForAnOnly = new Map<Limit | undefined, boolean>();
   for (const claim of claims) {
     const [limit, , carrier] = claim;
     const only = limit.kind === 'only';
     const rewording = spare.find(
-      other => takenBy.get(other) !== !only && mayReword(other, limit),
+      other =>
+        (standsForAnOnly.get(other) ?? only) === only &&
+        mayReword(other, limit),
     );
-    if (!carrier && isPlain(limit)) takenBy.set(rewording, only);
+    if (!carrier && isPlain(limit)) standsForAnOnly.set(rewording, only);
     claim.push(rewording);
   }
   return claims;
@@ -81,16 +83,17 @@ const mayReword = (wrote: Limit, said: Limit): unknown => {
   // "Front only" is kept by "all except the back", but not by "all except the front".
   if (
     said.kind === 'only' &&
-    wrote.cue === 'except' &&
-    overlap(meant, wrote.near) &&
-    !wrote.names.flat().some(term => isPlaceTerm(term) && !meant.includes(term))
+    (wrote.names.flat().some(term => isPlaceTerm(term) && !meant.includes(term))
+      ? kind === 'only' && meant.every(isPlaceTerm)
+      : wrote.cue === 'except' && overlap(meant, wrote.near))
   )
     return false;
   return (
     isPlain(wrote) ||
     (kind === 'by'
       ? said.kind === kind
-      : (isInScope(wrote) && !DESCRIPTIVE.test(wrote.cue)) || said.to.next.text)
+      : (isInScope(wrote) && !DESCRIPTIVE.test(wrote.cue)) ||
+        ((!isPlain(said) || said.cue === 'not') && said.to.next.text))
   );
 };
 

@@ -1,6 +1,6 @@
 const NOT = 'not|isnt|arent|aint|dont|doesnt|wont|never';
 const PARTY =
-  'owner+|customer+|cust|homeowner+|ho|client+|tenant|landlord|gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|tiler|joiner|mason|arborist|installer|carpenter';
+  'owner+|customer+|cust|homeowner+|ho|client+|tenant|landlord|gc|builder|painter+|electrician|plumber|sparky|decorator|plasterer|roofer|landscaper|tiler|joiner|mason|installer|carpenter';
 const DISTURB =
   'paint|cut|remove|move|disturb|replace|open|spray|dig|demo|tile|wrap|mess|bother';
 
@@ -27,7 +27,7 @@ not my|our job|scope|work
 by others|another
 someone|somebody else+
 out|outside of? the|this|our? scope
-separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co
+!STOP _ separate|different|another|own|new|sep ticket|job|quote|estimate|order|variation|conversation|change|bid|co
 is|are|be|thats separate
 would|will|thatll|thatd be extra
 leave|leaving|left *?4 alone
@@ -62,14 +62,14 @@ ${PARTY} is? supplies|supplying|provides|providing|handles|handling|does|doing|d
 ${PARTY} to|will
 doing|do|does|handle his|her|their own`,
   if: `pending|assuming|contingent
-provided the|that|they|he|she|it+
+!${PARTY}|he|she|they _ provided the|that|they|he|she|it+
 as|so long as
 only if|once
 but not till|until
 subject to
 dont|not order|start|begin|proceed *?2 until|till|before`,
   'if?':
-    'if|once|after|when|until|unless|provided|must|first|depend~|later|someday|tbd, next year|spring|time, can wait',
+    'if|once|after|when|until|unless|provided|must|first|depend~|later|someday|tbd|wait|hold|fine|own, next year|spring|time',
   'only?': 'just|alone|strictly, up|down to the, thats it|all',
   'not?': `no|nothing|none|neither|nor|without|cannot|cant|${NOT}|leave~|stay~|remain+|keep~|kept|retain~|reuse~
 unchanged|undisturbed|unpainted|unfinished|unaffected|intact|omit|omitted|omitting|avoid|avoiding
@@ -88,25 +88,26 @@ outside *?2 hours`,
   '': `not|than|wasnt|isnt only|just
 the|new stops
 only way|thing|problem|reason|option|because|just|one
-no charge|problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats
-no sense|use|shock|sweat|fun|lie|complaints|question|big*|need|chance|telling
-no rush|hurry|worries|kidding|joke|wonder|luck|doubt|clue|surprise|drama+|bother|answer|choice|point
+no problem|wait|sorry|idea|good|way|longer|make|actually|hang|hold|scratch|no|tell|lets|its|thats
+no sense|use|sweat|fun|lie|question|big*|need|chance|telling
+no rush|hurry|worries|kidding|joke|wonder|luck|doubt|surprise|drama+|bother|answer|choice|point
 no matter|signal|cost|extra|thanks|one
 not sure|happy|thrilled
 not the end|first|same|right|problem|issue
 as far|long as i|im|ive|we|were|weve|my|youre
 got|have|at|to|from another|new|different job
-someone|somebody else *ed
+someone|somebody else *ed|put|did
 stop|stopping at *?2 supply|store|shop|office
 dont know|think
 or not
 even if
-no * charge+|fee|needed|required
+no *? charge+|fee|needed|required
+stops|ends !STOP?6 so
 cash only
 we|i|crew|team|work will
 skip sheathing|trowel~|hire|bin
 a|the|yard|yd|another|second|extra|mini skip
-just the|this way|same|usual|morning|afternoon|week`,
+just the way|same`,
 };
 
 /** Words by which a draft takes something into the work. */

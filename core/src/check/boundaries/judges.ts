@@ -4,9 +4,9 @@ import {
   POSSIBLE,
   type Certainty,
 } from '../../quantities/certainty';
-import { ahead, around, behind } from '../../quantities/phrases';
+import { ahead, around, behind, skip } from '../../quantities/phrases';
 import { MEASURED } from '../../quantities/priceWords';
-import type { Run } from '../../quantities/tokens';
+import type { Run, Token } from '../../quantities/tokens';
 
 /**
  * How surely a cue limits the work. Its position matters, since a note opens
@@ -44,6 +44,7 @@ ${MEASURED} _ QTY`;
 /** "Kitchen only" limits the work. "It's only a hundred amp" and "the fan only hums" don't. */
 export const asOnly: Judge = (cue, position) => {
   const { from, to } = cue;
+  if (behind(from, DESCRIBES) && !ahead(to, 'the|for|doing')) return POSSIBLE;
   if (from.text !== 'only') return from.text === 'just' ? LIKELY : PLAIN;
   const describes =
     around(cue, ONLY_DESCRIBES) ||
@@ -81,51 +82,61 @@ const LEFT_HOW =
   '*ly, !STOP?3 on|running|open|off|with|for|overnight|wet|dry|up|key+|note|invoice';
 const OF_THE_SPEAKER =
   'going|getting|look~|kidding|joke~|say~|charge~|seeing|find~|feel~|like~|buy~|take~|risk~|hold~|eat~|drive~|save~';
+const WHERE = 'behind|under|inside|into|past|beyond|above|below|around';
 const LACKED =
-  'leaks|drips|room|access|space|questions|issue+|problems|damage|trouble|sign+|pressure|smell';
+  '!WORD, leaks|drips|room|access|space|questions|issue+|problems|damage|trouble|sign+|pressure|smell|power|heat|hot';
+
+/** A closing remark is likelier to limit the work than to describe the site. */
+const asAnAfterthought = (sign: unknown, position: number): Certainty =>
+  sign && position > 0.6 ? LIKELY : POSSIBLE;
+
+const isAnAct = (token: Token): unknown =>
+  ahead(token, '*ing') && !ahead(token, OF_THE_SPEAKER);
+
+const namesWork = (token: Token): unknown =>
+  ahead(token, KINDS_OF_WORK) || (isAnAct(token) && !ahead(token, STATES));
+
+const asNo: Judge = ({ to }, position) => {
+  if (position < 0.25 || ahead(to, LACKED)) return POSSIBLE;
+  return namesWork(to) || ahead(to.next, KINDS_OF_WORK)
+    ? PLAIN
+    : asAnAfterthought(
+        !ahead(to.next, 'is|are|was|were|yet|left, in there|it, !STOP?6 so'),
+        position,
+      );
+};
+
+const asNot: Judge = ({ from, to }, position) => {
+  // "Fan not spinning" is a symptom.
+  const standsApart = behind(from, '!WORD, just !STOP?9');
+  return ahead(to, 'the * !one') ||
+    (standsApart && (namesWork(skip(to, 'a')) || ahead(to, WHERE)))
+    ? PLAIN
+    : asAnAfterthought(
+        ahead(
+          to,
+          'in|on|for|outside|*stairs|PLURAL|repaired|replaced|painted|patched',
+        ),
+        position,
+      );
+};
 
 /** "No patching" and "not the bar" leave work out. "No floor drain" and "not draining" don't. */
 export const asANegation: Judge = (cue, position) => {
   const { from, to } = cue;
   // "We're not hauling" reads as "were".
-  const speaker = ahead(from, 'were|im _ not, we are _ not');
-  if ((behind(from, DESCRIBES) && !speaker) || ahead(to, AN_AMOUNT))
-    return POSSIBLE;
-  const acts = ahead(to, '*ing') && !ahead(to, OF_THE_SPEAKER);
-  const isWork = ahead(to, KINDS_OF_WORK) || (acts && !ahead(to, STATES));
-  const namesWork = ahead(to.next, KINDS_OF_WORK);
-  let plain;
-  let afterthought;
-  if (from.text === 'no') {
-    afterthought = position >= 0.25 && ahead(to, 'WORD') && !ahead(to, LACKED);
-    plain = afterthought && (isWork || namesWork);
-    afterthought &&= !ahead(to.next, 'is|are|was|were|yet|left, in there|it');
-  } else if (from.text === 'not') {
-    const standsApart = !behind(from, 'WORD') || position > 0.5;
-    afterthought = ahead(
-      to,
-      'in|on|for|outside|*stairs|PLURAL|repaired|replaced|painted|patched',
-    );
-    plain = ahead(to, 'the')
-      ? !ahead(to, 'the * one')
-      : (speaker && position > 0.5 && acts) ||
-        (standsApart &&
-          (isWork ||
-            (to.text === 'a' && namesWork) ||
-            ahead(
-              to,
-              'behind|under|inside|into|past|beyond|above|below|around',
-            )));
-  } else {
-    afterthought = ahead(from, 'but _ keep the, stay PAUSE');
-    plain =
-      ahead(
-        from,
-        'nothing in|inside|on|outside|*stairs|above|below|under|behind|gets|goes',
-      ) ||
-      (position > 0.3 &&
+  if (position > 0.5 && behind(to, 'were|im not, we are not') && isAnAct(to))
+    return PLAIN;
+  if (behind(from, DESCRIBES) || ahead(to, AN_AMOUNT)) return POSSIBLE;
+  if (from.text === 'no') return asNo(cue, position);
+  if (from.text === 'not') return asNot(cue, position);
+  const leavesOut =
+    from.text === 'nothing'
+      ? ahead(to, WHERE + '|in|on|outside|*stairs|gets|goes')
+      : position > 0.3 &&
         ahead(from, 'leave|leaving THE|her|his|their|WORD') &&
-        !ahead(to, LEFT_HOW));
-  }
-  return !plain && afterthought && position > 0.6 ? LIKELY : plainIf(plain);
+        !ahead(to, LEFT_HOW);
+  return leavesOut
+    ? PLAIN
+    : asAnAfterthought(ahead(from, 'but _ keep the, stay PAUSE'), position);
 };

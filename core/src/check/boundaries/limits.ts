@@ -46,13 +46,14 @@ export const cuesIn = (tokens: Token[]): Cue[] =>
       ({ tag, from }) => tag && !from.taken && !(from.dotted && tag === 'not?'),
     )
     .map(match => {
-      const [kind, doubt] = match.tag.split(/\b/);
+      const { tag } = match;
+      const kind = tag.replace('?', '') as Cue['kind'];
       return {
         ...match,
-        kind: kind as Cue['kind'],
+        kind,
         sure:
-          JUDGES[match.tag]?.(match, positionOf(match)) ??
-          (doubt ? POSSIBLE : PLAIN),
+          JUDGES[tag]?.(match, positionOf(match)) ??
+          (kind === tag ? PLAIN : POSSIBLE),
       };
     });
 

@@ -25,7 +25,9 @@ export function scopeHours(scope: string): ScopeHours | null {
   const sum = { named: 0, least: 0, most: 0 };
   for (const labor of stated) {
     if (restatesTheSum(labor, sum.named)) continue;
-    const cap = capOn(labor.figure)?.tag;
+    // "Stood by for 3 hours" sets no cap.
+    const limit = capOn(labor.figure);
+    const cap = limit && !ahead(limit.from, 'by|until|till|til') && limit.tag;
     sum.named += labor.people * labor.most;
     sum.least += cap === 'most' ? 0 : labor.people * labor.least - ROUNDING;
     sum.most +=

@@ -1,6 +1,6 @@
-import { LIKELY } from '../../quantities/certainty';
+import { FAINT, LIKELY } from '../../quantities/certainty';
 import type { Figure } from '../../quantities/figure';
-import { withItsRate } from '../../quantities/prices';
+import { isEvidentPrice, withItsRate } from '../../quantities/prices';
 import { positionOf, type Token } from '../../quantities/tokens';
 import { isOneOf } from '../../quantities/words';
 import { checkCaps } from '../boundaries/checkCaps';
@@ -39,7 +39,10 @@ export const checkNumbers = (
   const open = (mentions: Mention[]): Mention[] =>
     mentions.filter(mention => mention.firm && !settled.has(mention));
   // A bare number that could be a price nearly always is one, if the draft leaves it out.
-  const owed = (): Mention[] => open(said).filter(mention => !mention.price);
+  const owed = (): Mention[] =>
+    open(said).filter(
+      ({ price, figure }) => price !== FAINT && !isEvidentPrice(figure, price),
+    );
   const strays = (): Mention[] =>
     open(wrote).filter(mention => !addsNothing(mention));
 

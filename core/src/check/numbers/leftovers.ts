@@ -1,5 +1,5 @@
 import { ahead, behind } from '../../quantities/phrases';
-import { type Token } from '../../quantities/tokens';
+import type { Token } from '../../quantities/tokens';
 import { measures } from '../../quantities/units';
 import { isPlural } from '../../quantities/wordClasses';
 import { restates } from './agreement';
@@ -56,18 +56,20 @@ export const addsNothing = (mention: Mention): unknown =>
     `a _ second !coat
 first *|PAUSE?9 _ second|third
 the|these _ two PLURAL
-one|an * coat`,
+one|an * coat
+monday to|through friday
+monday to|through _ friday`,
   );
 
 /** Of the numbers that only the note has, those that a reader would miss. */
 export const dropped = (onlySaid: Mention[], draft: Token[]): Mention[] => {
   // "One glass shelf" is kept by "a glass shelf", but not by "glass shelves".
-  const singles = new Set(
+  const singles = new Set<unknown>(
     (onlySaid[0] ? draft : []).map(token => !isPlural(token) && token.term),
   );
   return onlySaid.filter(mention =>
     isJustOne(mention) && !mention.unit
-      ? isNamed(mention) && !mention.thing.some(term => singles.has(term))
+      ? isNamed(mention) && !singles.has(mention.thing.at(-1))
       : // A weekday is as often chatter, and the 0 of a "3-0" door goes unsaid.
         mention.kind !== 'weekday' &&
         (mention.value || !mention.figure.parts[1]),

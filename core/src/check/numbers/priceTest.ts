@@ -10,8 +10,8 @@ const SMALLEST_SUM = 20;
 export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
   const named = new Map<number, number>();
   const quantities = new Set<number>();
-  for (const { key, price, firm } of said) {
-    if (price) named.set(key, price);
+  for (const { key, price, firm, unit } of said) {
+    if (price > (unit ? POSSIBLE : 0)) named.set(key, price);
     else if (firm) quantities.add(key);
   }
 
@@ -21,7 +21,8 @@ export const priceTest = (said: Mention[]): ((wrote: Mention) => unknown) => {
     const rate = price && isRate(wrote);
     if (price === PLAIN) return true;
     if (quantities.has(key)) return spoken && rate;
-    if (!spoken) return rate && price === LIKELY;
+    if (!spoken)
+      return rate && (price === LIKELY || (!unit && behind(from, 'at')));
 
     // A number of nothing, or of pounds.
     const bare =

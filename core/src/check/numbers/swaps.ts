@@ -1,5 +1,4 @@
 import { isWhole } from '../../quantities/figure';
-import { behind } from '../../quantities/phrases';
 import { indexBy, nearby } from '../lists';
 import { eitherWay, sameUnit, unitsAgree } from './agreement';
 import type { Role } from './context';
@@ -102,6 +101,7 @@ const wordsCross: CrossTest = (said, wrote, otherSaid, otherWrote) => {
 const tookPlaceOf: CrossTest = (said, wrote, otherSaid, otherWrote) =>
   [...said.near()].some(
     ([term, weight]) =>
+      !wrote.counts &&
       weight - weightOf(otherSaid, term) > CLEAR_LEAD &&
       weightOf(otherWrote, term) - weightOf(wrote, term) > CLEAR_LEAD,
   );
