@@ -84,7 +84,7 @@ without prejudice
 of the essence
 subject to *?3 terms`,
   payment: `
-penalty+|nonrefundable|payable|nonpayment|retainage|setoff
+penalty+|nonrefundable|payable|nonpayment|retainage|withheld|obligated|setoff
 late fee+|charge+|payment+
 finance|cancellation|restocking charge+|fee+
 non|not refundable|cancel*able|returnable|payment

@@ -8,6 +8,7 @@ const CUES = {
   sure: `correction
 no wait|sorry|actually|no
 wait|actually|sorry no
+wait|actually i measured|counted
 scratch|strike|scrap|cancel|forget that
 make that|it
 i mean|meant|lied
@@ -38,6 +39,7 @@ export const markRetractions = (figures: Figure[]): Figure[] => {
     if (!slip) continue;
     slip.retracted = true;
     figure.slip = slip;
+    // Cutting the chain keeps the check linear.
     slip.slip = undefined;
     // "Twenty feet, no, thirty" is still in feet.
     if (!countsThings(figure))

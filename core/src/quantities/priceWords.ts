@@ -31,7 +31,7 @@ going to be`,
 export const AFTER_A_PRICE = {
   [PLAIN]: `
 cash|deposit|fee|surcharge|upcharge|credit|discount|markup
-plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|parts|material+
+plus|+|inc|incl|including|ex|excl|excluding|before|with the? tax|vat|gst|hst|labor|parts|material+
 flat|hourly rate|price
 over|above|under|to the? contract|allowance|budget|bid|quote|estimate
 in? !PLURAL|PAUSE?2 out|back? charge+|fee+

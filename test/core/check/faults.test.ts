@@ -59,6 +59,7 @@ const FAULTS = {
     new valve | Billed at time and a half. | - | time and a half
     new valve told her four fifty | Replace the valve for 450. | - | 450
     add 4 outlets | Add 4 outlets at 35 each. | - | 35
+    new door | The door is about 400 plus labor. | - | 400
     4 trays, 95 ea | Install four trays at 95 each. | - | 95`,
   legal: `
     jet the line | I agree to hold the plumber harmless. | - | hold the plumber harmless
@@ -67,6 +68,7 @@ const FAULTS = {
     jet the line | The work carries no warranty. | - | warranty
     jet the line | Payment is due at once. | - | Payment is due
     jet the line | I will not hold the plumber responsible. | - | hold the plumber responsible
+    jet the line | Final payment may not be withheld. | - | withheld
     not my fault if it cracks | I waive a jury trial. | - | waive`,
   boundary: `
     new lights, kitchen only | Install new lights. | kitchen only | -
@@ -82,6 +84,7 @@ const FAULTS = {
     grub the hedge, keep the machine off the lawn | Grub the hedge. | keep the machine off the lawn | -
     cut the slab for the plumber, we are not pouring it back | Cut the slab. | not pouring | -
     replace outlets in the kitchen only | Replace outlets in the bathroom only. | kitchen only | -
+    fish the wire, we don't patch | Fish the wire. This will leave holes. | we don't patch | -
     up to 4 hours | Allow 4 hours. | up to 4 hours | -
     two hours tops | Allow at least 2 hours. | two hours tops | at least 2 hours
     about 4 hours | Allow at least 4 hours. | - | at least 4 hours

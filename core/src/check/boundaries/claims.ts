@@ -80,7 +80,7 @@ const mayReword = (wrote: Limit, said: Limit): unknown => {
   const meant = said.names.flat();
   if (said.kind === 'if' || kind === 'if' || pointsTheOtherWay(wrote, said))
     return false;
-  // "Front only" is kept by "all except the back", but not by "all except the front".
+  // "Front only" is kept by "all except the back", but not by "all except the front" or "back only".
   if (
     said.kind === 'only' &&
     (wrote.names.flat().some(term => isPlaceTerm(term) && !meant.includes(term))

@@ -79,7 +79,7 @@ export const asAHandOff: Judge = ({ from, to }) => {
 };
 
 const LEFT_HOW =
-  '*ly, !STOP?3 on|running|open|off|with|for|overnight|wet|dry|up|key+|note|invoice';
+  '*ly, !STOP?3 on|running|open|off|with|for|overnight|wet|dry|up|key+|note|holes';
 const OF_THE_SPEAKER =
   'going|getting|look~|kidding|joke~|say~|charge~|seeing|find~|feel~|like~|buy~|take~|risk~|hold~|eat~|drive~|save~';
 const WHERE = 'behind|under|inside|into|past|beyond|above|below|around';
@@ -98,7 +98,7 @@ const namesWork = (token: Token): unknown =>
 
 const asNo: Judge = ({ to }, position) => {
   if (position < 0.25 || ahead(to, LACKED)) return POSSIBLE;
-  return namesWork(to) || ahead(to.next, KINDS_OF_WORK)
+  return namesWork(to) || ahead(skip(to.next, 'or *'), KINDS_OF_WORK)
     ? PLAIN
     : asAnAfterthought(
         !ahead(to.next, 'is|are|was|were|yet|left, in there|it, !STOP?6 so'),

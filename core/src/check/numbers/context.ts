@@ -68,7 +68,7 @@ export const contextsOf = (figures: Figure[]): Context[] => {
     if (unsure) return context;
 
     const place = ahead(named.to, 'in|on|for|at|to the|a|an, in|on|for')?.to;
-    const subject = behind(from, '* get+|need+|take+|:')?.from;
+    const subject = behind(from, '* get+|need+|take+|:, WORD * is')?.from;
     for (const token of [place, subject ?? (!ownsName && from.prev)]) {
       if (token) raise(context, token.term, ATTACHED);
     }
