@@ -120,7 +120,8 @@ no change|increase in|to the? contract? price|cost`,
 /** How a tradesperson raises each topic aloud. A draft may then put it formally. */
 export const SPOKEN_WORDING = {
   liability: `
-responsible|responsibility|blame|claim
+responsible|responsibility|claim
+blame me|us
 not|isnt|aint my|our fault|problem
 not|isnt|aint on me|us
 thats|its|is on him|her|them

@@ -26,7 +26,7 @@ import { isOneOf } from './words';
 
 const LABELS = `
 #|r|number|unit|apartment|apt|suite|ste|room|rm|building|bldg|block|lot|plot|zone|level|type|code
-schedule|sch|class|grade|cat|category|phase|stage|model|size|circuit|ckt|bay|space|merv`;
+schedule|sch|class|cat|category|phase|stage|model|size|circuit|ckt|bay|space|merv, !below|above|to grade`;
 
 /** A number with all that belongs to it, and the other ways that it could be meant. */
 export const readAmounts: Reader<Readings> = from => {

@@ -6,7 +6,7 @@ import type { Token } from './tokens';
 /** "1,200", "7,5", "a hundred and twenty", "twenty two hundred", "two point five". */
 export const readCardinal: Reader = from => {
   const head = readHundreds(from);
-  const scale = head && lookUp(head.to, SCALES);
+  const scale = head?.to.numeric && lookUp(head.to, SCALES);
   return scale ? scaled(head, scale, readHundreds) : head;
 };
 

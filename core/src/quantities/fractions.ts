@@ -12,7 +12,7 @@ half bath+|bathroom|wall+|way|hot|landing|lite|glazed|term|switched|height`;
 const NO_ORDINAL = `
 !third|*th
 * of|inch|horse|horsepower|hp|full
-a|an _ eighth|sixteenth
+!the _ eighth|sixteenth !floor
 and a|an _ * !WORD`;
 
 /** "¾", "3/4", "three quarters", "an eighth", "half". */
@@ -49,7 +49,10 @@ export const readAndFraction: Reader = from =>
 
 /** What follows the whole in "1-1/4", "2½" and "two and a half". */
 export const readAddedFraction: Reader = from =>
-  readAndFraction(from) ?? readWritten(skip(from, '^-'));
+  readWritten(from) ??
+  (from.next.numeric
+    ? (readAndFraction(from) ?? readWritten(skip(from, '^-')))
+    : undefined);
 
 /** Five-quarter decking is the one top-heavy fraction that the trades use. */
 const fraction = (

@@ -49,7 +49,7 @@ export const readSoundalike: Reader<Figure> = from => {
     ahead(from, 'PLURAL and _ to, so|PAUSE _ to');
   const counts = ahead(
     next,
-    'more|new|extra|additional? PLURAL|inch|foot|gallon|ton|hour',
+    'more|new|extra|additional? PLURAL|of|inch|foot|gallon|ton|hour',
   );
   // "Leaking for days" and "switch to sheets" are plain English, but "to hours" is not.
   const plainEnglish =

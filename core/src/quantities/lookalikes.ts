@@ -63,14 +63,14 @@ const ASIDES = `
 counted|thought|guessed _ !WORD
 thought it|there was|were _ !WORD
 like|me|him|her|them|mind _ times
-shes|hes _ !WORD
+shes|hes _ !PLURAL
 im in|on|at the *?3 _`;
 
 /** "The one by the door", "call first", "half rotted": they may not count anything. */
 export const isDoubtful = (figure: Figure): unknown => {
   const { from, to } = figure;
   return (
-    ahead(to, 'on hold, from the shop') ||
+    ahead(to, 'on hold, from the shop, up there') ||
     (!figure.unit && around(figure, ASIDES)) ||
     behind(to.next, 'first|second we|i|trip|visit') ||
     (lengthOf(figure) < 2 &&

@@ -6,8 +6,9 @@ export interface Match<Tag = string> extends Run {
 }
 
 const fits = (slot: Slot, token: Token): boolean => {
-  let found = slot.words.has(token.text);
-  for (const test of slot.tests) found ||= test(token);
+  const found =
+    slot.words.has(token.text) ||
+    (slot.tests.length > 0 && slot.tests.some(test => test(token)));
   return found === !slot.not && !(slot.attached && token.gap === ' ');
 };
 

@@ -19,8 +19,7 @@ said|say+|bid|est|difference|estimate~|total~|totalling|figure~|thinking|reckon|
 extra|another|additional|labor|part+|materials|rental+|hire|permit|callout|adder
 call it
 looking at
-labor|total|it goes up|down by
-labor|total *creases|rises by
+labor|total *creases|rises|goes up|down? by
 come+|came to
 work+ out
 run+ about|around

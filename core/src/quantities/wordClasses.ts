@@ -26,7 +26,7 @@ export const PLACES = `
 kitchen bath bathroom bedroom bed master hall hallway garage basement attic loft den office
 living dining lounge laundry utility closet pantry foyer entry lobby porch crawl crawlspace
 front back rear yard garden ceiling wall+ floor room unit apt building ensuite guest upstairs
-downstairs stock place case main family mudroom shop shed north south east west`;
+downstairs stock place case main family mudroom shop shed inside outside north south east west`;
 
 export const isPlace = among(PLACES);
 

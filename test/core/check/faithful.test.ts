@@ -33,6 +33,8 @@ const FAITHFUL = {
     paint the door one or two coats | Paint the door with 1 or 2 coats.
     new circuit 50 amp and 3/4 conduit | Run a 50-amp circuit in 3/4-inch conduit.
     pour on 3/14/27 | Pour on March 14, 2027.
+    joints sixteenth instead of eighth | Use 1/16-inch joints instead of 1/8-inch.
+    closets, there's for of them | Paint 4 closets.
     gfci x4 | Install four GFCI outlets.
     4 x 20A breakers | Install four 20-amp breakers.
     add for outlets, about to hours | Add four outlets. About two hours.
@@ -129,6 +131,7 @@ const FAITHFUL = {
     new change order for the side yard, add a hose bib | Add a hose bib in the side yard.
     owner provided the faucet, install it | Install the faucet.
     the gas line stops at the kitchen so extend it | Extend the gas line.
+    paint the hall, no trim, he wants to do that himself | Paint the hall. Trim is not included.
     latches go up to 54 inches | Raise the latches to 54 inches.
     fan only hums so new motor | Replace the fan motor.
     everything's fine except the trap, swap it | Replace the trap.

@@ -69,6 +69,7 @@ const FAULTS = {
     jet the line | Payment is due at once. | - | Payment is due
     jet the line | I will not hold the plumber responsible. | - | hold the plumber responsible
     jet the line | Final payment may not be withheld. | - | withheld
+    surge protector, can't blame her | I will indemnify you. | - | indemnify
     not my fault if it cracks | I waive a jury trial. | - | waive`,
   boundary: `
     new lights, kitchen only | Install new lights. | kitchen only | -
@@ -85,6 +86,8 @@ const FAULTS = {
     cut the slab for the plumber, we are not pouring it back | Cut the slab. | not pouring | -
     replace outlets in the kitchen only | Replace outlets in the bathroom only. | kitchen only | -
     fish the wire, we don't patch | Fish the wire. This will leave holes. | we don't patch | -
+    fell the dead ash by the shed. stump stays | Fell the ash. | stump stays | -
+    we break the slab but the GC pours it back | Break the slab. | GC pours it back | -
     up to 4 hours | Allow 4 hours. | up to 4 hours | -
     two hours tops | Allow at least 2 hours. | two hours tops | at least 2 hours
     about 4 hours | Allow at least 4 hours. | - | at least 4 hours

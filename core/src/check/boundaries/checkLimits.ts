@@ -72,7 +72,8 @@ const needsSayingTest = (
     const [inScope, inReason] = fields.map(terms =>
       subject.some(term => terms.has(term)),
     );
-    if (limit.sure === POSSIBLE) return false;
+    if (limit.sure === POSSIBLE || (limitsItsScope && limit.echoes))
+      return false;
     // "Walls only, no ceiling" stands if the draft keeps either half.
     if (kind === 'only')
       return !(

@@ -48,17 +48,16 @@ export const claimsOf = (said: Limit[], wrote: Limit[]): Claim[] => {
     wrote.filter(limit => unused.get(limit)),
     0,
   );
-  // One rewording cannot stand for both an "only" and an exclusion.
-  const standsForAnOnly = new Map<Limit | undefined, boolean>();
+  // One rewording cannot stand for two kinds of limit.
+  const standsFor = new Map<Limit | undefined, Limit['kind']>();
   for (const claim of claims) {
     const [limit, , carrier] = claim;
-    const only = limit.kind === 'only';
+    const { kind } = limit;
     const rewording = spare.find(
       other =>
-        (standsForAnOnly.get(other) ?? only) === only &&
-        mayReword(other, limit),
+        (standsFor.get(other) ?? kind) === kind && mayReword(other, limit),
     );
-    if (!carrier && isPlain(limit)) standsForAnOnly.set(rewording, only);
+    if (!carrier && isPlain(limit)) standsFor.set(rewording, kind);
     claim.push(rewording);
   }
   return claims;

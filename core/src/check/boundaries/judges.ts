@@ -64,7 +64,8 @@ const HISTORY =
   'was|were|tried|did|supposed|put|built|had|ran|hung|laid|bought|broke|found|hit|cut|saw|seen|asked|requested|approved|reported|damaged|caused|signed|left|picked|chosen|selected';
 
 /** "Backfill by owner" hands work to someone else. "He wired it himself" is history. */
-export const asAHandOff: Judge = ({ from, to }) => {
+export const asAHandOff: Judge = ({ from, to }, position) => {
+  if (position < 0.35) return POSSIBLE;
   if (behind(to, 'to|will'))
     return plainIf(
       ahead(to, HANDS_OVER) &&
@@ -125,7 +126,11 @@ const asNot: Judge = ({ from, to }, position) => {
 export const asANegation: Judge = (cue, position) => {
   const { from, to } = cue;
   // "We're not hauling" reads as "were".
-  if (position > 0.5 && behind(to, 'were|im not, we are not') && isAnAct(to))
+  if (
+    position > 0.5 &&
+    behind(to, 'were|im|STOP not, we are not') &&
+    isAnAct(to)
+  )
     return PLAIN;
   if (behind(from, DESCRIBES) || ahead(to, AN_AMOUNT)) return POSSIBLE;
   if (from.text === 'no') return asNo(cue, position);
@@ -138,5 +143,8 @@ export const asANegation: Judge = (cue, position) => {
         !ahead(to, LEFT_HOW);
   return leavesOut
     ? PLAIN
-    : asAnAfterthought(ahead(from, 'but _ keep the, stay PAUSE'), position);
+    : asAnAfterthought(
+        ahead(from, 'but _ keep the, WORD _ stay~'),
+        position + 0.3,
+      );
 };

@@ -1,5 +1,5 @@
 import { PLAIN, POSSIBLE, type Certainty } from '../../quantities/certainty';
-import { findPhrases } from '../../quantities/phrases';
+import { around, findPhrases } from '../../quantities/phrases';
 import {
   covering,
   positionOf,
@@ -26,6 +26,8 @@ export interface Limit extends Cue {
   cue: string;
   /** The terms of each thing that the limit names. */
   names: string[][];
+  /** It only points back at something, as in "that's not on us". */
+  echoes: boolean;
   /** The terms of the sentence around it. */
   near: string[];
 }
@@ -49,7 +51,8 @@ export const cuesIn = (tokens: Token[]): Cue[] =>
       const { tag } = match;
       const kind = tag.replace('?', '') as Cue['kind'];
       return {
-        ...match,
+        from: match.from,
+        to: match.to,
         kind,
         sure:
           JUDGES[tag]?.(match, positionOf(match)) ??
@@ -63,6 +66,7 @@ export const limitOf = (cue: Cue): Limit => {
     ...cue,
     ...subjects.reduce(covering, cue),
     cue: cue.from.text,
+    echoes: !!around(cue, 'that+|those|it _, * with? it|that'),
     names: subjects.map(tellingTerms).filter(terms => terms[0]),
     near: sentenceAround(cue),
   };

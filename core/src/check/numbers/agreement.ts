@@ -1,6 +1,6 @@
 import { ahead, behind } from '../../quantities/phrases';
 import { measures } from '../../quantities/units';
-import { isOneOf, wordGroups, wordList } from '../../quantities/words';
+import { isOneOf, wordList } from '../../quantities/words';
 import { sameKind, sameThing, weightOf, type Mention } from './mentions';
 
 // What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
@@ -80,22 +80,3 @@ export const inSmallestUnit = ({ value, unit }: Mention): string =>
   EXACT_MULTIPLES.flatMap(({ [unit]: times }, system) =>
     times ? system + (value * times).toFixed(3) : [],
   ).join();
-
-// Each system is followed by its rival.
-const SYSTEMS = wordGroups(
-  'in|ft|yd mm|cm|m gal|qt L|mL psi bar|kPa lb kg °F °C',
-);
-
-/** Whether the draft gave a bare number a unit from a system that the note doesn't use. */
-export const isForeignUnit = (
-  { unit, value }: Mention,
-  noteUnits: Set<string>,
-): unknown => {
-  const own = SYSTEMS.findIndex(units => units.includes(unit));
-  const used = (system: number): unknown =>
-    SYSTEMS[system]?.some(each => noteUnits.has(each));
-  // Metric trades still buy timber and fittings by the inch, and others post sizes in millimetres.
-  const common =
-    unit === 'mm' ? value >= 50 : isOneOf(unit, 'in ft') && value <= 12;
-  return own >= 0 && !common && !used(own) && used(own + (own % 2 ? -1 : 1));
-};

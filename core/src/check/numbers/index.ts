@@ -7,7 +7,7 @@ import { checkCaps } from '../boundaries/checkCaps';
 import { distinct, groupBy, indexBy, nearby } from '../lists';
 import type { FindingKind } from '../types';
 import type { Verdicts } from '../verdicts';
-import { inSmallestUnit, isForeignUnit } from './agreement';
+import { inSmallestUnit } from './agreement';
 import { changes, contradicts, displaces } from './changes';
 import { addsNothing, dropped, isCoveredBy, repeats } from './leftovers';
 import type { Mention } from './mentions';
@@ -46,14 +46,7 @@ export const checkNumbers = (
   const strays = (): Mention[] =>
     open(wrote).filter(mention => !addsNothing(mention));
 
-  const noteUnits = new Set(said.map(mention => mention.unit));
-  const equal = settle(
-    pairEqualValues(said, wrote, (one, other, rivals) =>
-      !one.unit && isForeignUnit(other, noteUnits)
-        ? 0
-        : keeps(one, other, rivals),
-    ),
-  );
+  const equal = settle(pairEqualValues(said, wrote, keeps));
   const converted = settle(
     pairEqualValues(
       owed().filter(inSmallestUnit),

@@ -82,7 +82,8 @@ export const plausible = (one: Mention, other: Mention): unknown => {
   if (!one.unsure) return true;
   if (!ahead(one.from, SOUNDALIKES))
     return (
-      sameUnit(one, other) && (one.kind !== 'ordinal' || kind !== 'amount')
+      (sameUnit(one, other) || (one.from.numeric && sameThing(one, other))) &&
+      (one.kind !== 'ordinal' || kind !== 'amount')
     );
   if (kind === 'ordinal') return false;
   if (one.unit) return sameUnit(one, other);
