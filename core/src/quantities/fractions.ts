@@ -4,7 +4,7 @@ import { DENOMINATORS } from './numberWords';
 import { ahead, skip } from './phrases';
 import type { Token } from './tokens';
 
-export const NAMED_AFTER_A_FRACTION = `
+const NAMED_AFTER_A_FRACTION = `
 quarter|half round+|turn|sawn|bend+|moon|lap
 half bath+|bathroom|wall+|way|hot|landing|lite|glazed|term|switched|height`;
 

@@ -167,7 +167,7 @@ const standsAlone = (figure: Figure): boolean => {
 };
 
 /** "An hour", "per square foot", "/hr". Its tag is the unit, or "" for "a door". */
-export const rateAfter = ({ to }: Run): Match | undefined => {
+const rateAfter = ({ to }: Run): Match | undefined => {
   const rate = ahead(to, RATES);
   const per = rate?.to.prev;
   return per && (readUnitName(per) ?? (readNumber(per) ? undefined : rate));

@@ -79,8 +79,8 @@ const needsSayingTest = (
       return !(
         inScope && (isPlain(limit) ? plainKinds.has('not') : limitsItsScope)
       );
-    // "As far as the window" is kept by "to the window".
     if (!isPlain(limit) && inReason) return false;
+    // "As far as the window" is kept by "to the window".
     if (inScope) return kind !== 'stop' || cue !== 'as';
     // "The shed, not the garage" may be told as the reason for the change.
     return (

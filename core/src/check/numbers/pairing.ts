@@ -77,7 +77,7 @@ export const likeness: Scorer = (said, wrote) =>
   Math.min(6, affinity(said, wrote));
 
 /** A "to" or a "both" stands for a number only beside the same thing. */
-export const plausible = (one: Mention, other: Mention): unknown => {
+const plausible = (one: Mention, other: Mention): unknown => {
   const { kind, unit } = other;
   if (!one.unsure) return true;
   if (!ahead(one.from, SOUNDALIKES))

@@ -3,7 +3,7 @@ import { behind } from '../../quantities/phrases';
 import { isRate } from '../../quantities/prices';
 import { isNamed, type Mention } from './mentions';
 
-const LEADS_TO_A_SUM = 'for|at|PAUSE|about|approximately|around|roughly';
+const LEADS_TO_A_SUM = 'for|at|PAUSE|HEDGE';
 const SMALLEST_SUM = 20;
 
 /** A draft's number is a price if it is plainly money, or is the price that the note named. */
