@@ -1,3 +1,4 @@
+import type { Token } from './tokens';
 import { WORD_CLASSES, type WordClass } from './wordClasses';
 import { wordList } from './words';
 
@@ -21,7 +22,8 @@ export type Phrases<Tag extends string = string> = string | Record<Tag, string>;
 /** One place in a phrase, and the places beyond it. */
 export interface Slot {
   words: Set<string>;
-  tests: WordClass[];
+  /** For the classes and partial words among them. */
+  test?: WordClass;
   not?: string;
   attached?: string;
   /** How often an optional slot may repeat. 0 if it is required. */
@@ -52,7 +54,10 @@ const slotOf = (rest: Slot | undefined, written: string): Slot => {
     return WORD_CLASSES[word] ?? (shape ? token => shape.test(token.text) : []);
   });
   const most = optional ? +(times || 1) : 0;
-  return { words: new Set(words), tests, not, attached, most, rest };
+  const test = tests[1]
+    ? (token: Token) => tests.some(each => each(token))
+    : tests[0];
+  return { words: new Set(words), test, not, attached, most, rest };
 };
 
 const slotsIn = (written = '', forward?: boolean): Slot | undefined => {
@@ -64,7 +69,7 @@ export const compile = (phrases: Phrases, forward: boolean): Index => {
   const byWord = new Map<string, Phrase[]>();
   const open: Phrase[] = [];
   const file = (phrase: Phrase, slot?: Slot): void => {
-    const isOpen = !slot || slot.not || slot.tests[0];
+    const isOpen = !slot || slot.not || slot.test;
     for (const word of isOpen ? byWord.keys() : slot.words)
       byWord.set(word, [...(byWord.get(word) ?? open), phrase]);
     if (isOpen) open.push(phrase);

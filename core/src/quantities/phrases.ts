@@ -6,9 +6,7 @@ export interface Match<Tag = string> extends Run {
 }
 
 const fits = (slot: Slot, token: Token): boolean => {
-  const found =
-    slot.words.has(token.text) ||
-    (slot.tests.length > 0 && slot.tests.some(test => test(token)));
+  const found = slot.test?.(token) || slot.words.has(token.text);
   return found === !slot.not && !(slot.attached && token.gap === ' ');
 };
 

@@ -4,7 +4,7 @@ import { isEvidentPrice, withItsRate } from '../../quantities/prices';
 import { positionOf, type Token } from '../../quantities/tokens';
 import { isOneOf } from '../../quantities/words';
 import { checkCaps } from '../boundaries/checkCaps';
-import { distinct, groupBy, indexBy, nearby } from '../lists';
+import { groupBy, indexBy, nearby } from '../lists';
 import type { FindingKind } from '../types';
 import type { Verdicts } from '../verdicts';
 import { inSmallestUnit } from './agreement';
@@ -127,10 +127,7 @@ export const checkNumbers = (
       'quantity',
       figure,
       // The sides of one size share a span.
-      distinct(
-        pairs.map(pair => pair[1]),
-        other => other.figure,
-      ),
+      [...new Set(pairs.map(pair => pair[1].figure))],
     ),
   );
   checkCaps(kept, note, verdicts);
