@@ -29,17 +29,26 @@ const take = (
   );
 };
 
-const matcher = (forward: boolean) => {
-  const compiled = new Map<Phrases, Index>();
-  return <Tag extends string>(
+const FORWARD = new Map<Phrases, Index>();
+const BACKWARD = new Map<Phrases, Index>();
+
+const indexOf = (phrases: Phrases, forward: boolean): Index => {
+  const compiled = forward ? FORWARD : BACKWARD;
+  let index = compiled.get(phrases);
+  if (!index) compiled.set(phrases, (index = compile(phrases, forward)));
+  return index;
+};
+
+const matcher =
+  (forward: boolean) =>
+  <Tag extends string>(
     token: Token,
     phrases: Phrases<Tag>,
     start = token,
   ): Match<Tag> | undefined => {
     const first = forward ? token : token.prev;
-    let index = compiled.get(phrases);
+    const index = indexOf(phrases, forward);
     let best;
-    if (!index) compiled.set(phrases, (index = compile(phrases, forward)));
     for (const phrase of index.byWord.get(first.text) ?? index.open) {
       const end = take(phrase.body, first, forward);
       if (
@@ -57,7 +66,6 @@ const matcher = (forward: boolean) => {
     }
     return best;
   };
-};
 
 /** The longest of the phrases that starts at a token. */
 export const ahead = matcher(true);
@@ -89,4 +97,4 @@ export const findPhrases = <Tag extends string>(
 
 /** The words that the phrases start with. */
 export const openers = (...tables: Phrases[]): Set<string> =>
-  new Set(tables.flatMap(table => [...compile(table, true).byWord.keys()]));
+  new Set(tables.flatMap(table => [...indexOf(table, true).byWord.keys()]));

@@ -72,7 +72,10 @@ export const capOn = (figure: Figure): Cap | undefined => {
     before && !namesATarget(figure, before) ? before : capAfter(figure);
   return firm
     ? { ...firm, firm: true }
-    : (before ?? looseCap(figure) ?? (figure.slip && capOn(figure.slip)));
+    : (before ??
+        capBefore(figure, LOOSE_BEFORE) ??
+        looseCapAfter(figure) ??
+        (figure.slip && capOn(figure.slip)));
 };
 
 /** "Go up to 200 amp" and "up to the second floor" say where to get to. */
@@ -83,13 +86,10 @@ const namesATarget = ({ from, kind, unit }: Figure, cap: Run): unknown =>
     unit === 'in' ||
     behind(cap.to, RAISES));
 
-const looseCap = (figure: Figure): Cap | undefined => {
+const looseCapAfter = (figure: Figure): Cap | undefined => {
   const after =
     ahead(figure.to, LOOSE_AFTER) ?? ahead(figure.from.next, LOOSE_AFTER);
-  return (
-    capBefore(figure, LOOSE_BEFORE) ??
-    (after && { ...after, ...runOf(after.to.prev) })
-  );
+  return after && { ...after, ...runOf(after.to.prev) };
 };
 
 const capBefore = (

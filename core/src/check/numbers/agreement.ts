@@ -1,7 +1,7 @@
 import { ahead, behind } from '../../quantities/phrases';
 import { measures } from '../../quantities/units';
 import { isOneOf, wordList } from '../../quantities/words';
-import { sameKind, sameThing, weightOf, type Mention } from './mentions';
+import { keyOf, sameKind, sameThing, weightOf, type Mention } from './mentions';
 
 // What the trades say for short: "yards" of soil, "mil" for millimetres, "pounds" of pressure.
 const SAID_FOR = new Set(
@@ -78,5 +78,5 @@ const EXACT_MULTIPLES: Record<string, number>[] = [
 /** Equal for "half an hour" and "30 minutes". Empty for a unit with no exact multiple. */
 export const inSmallestUnit = ({ value, unit }: Mention): string =>
   EXACT_MULTIPLES.flatMap(({ [unit]: times }, system) =>
-    times ? system + (value * times).toFixed(3) : [],
+    times ? [system, keyOf(value * times)] : [],
   ).join();

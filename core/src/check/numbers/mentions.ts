@@ -36,6 +36,8 @@ export const mentionsIn = (figures: Figure[]): Mention[] => {
     const named = nameOf(figure, figures[index + 1]);
     const firm = !unsure && !figure.retracted;
     const cap = unsure ? undefined : capOn(figure);
+    const price = priceSense(figure);
+    const thing = termsIn(named);
     if (!unsure) markTokens(figure, firm, cap);
     return figure.parts.map(({ value, unit, borrows }, side) => ({
       from,
@@ -48,9 +50,9 @@ export const mentionsIn = (figures: Figure[]): Mention[] => {
       figure,
       key: keyOf(value, kind === 'weekday'),
       firm,
-      price: priceSense(figure),
+      price,
       cap,
-      thing: termsIn(named),
+      thing,
       counts:
         isAmount(figure) &&
         !unit &&

@@ -99,9 +99,9 @@ const wordsCross: CrossTest = (said, wrote, otherSaid, otherWrote) => {
 
 /** Whether a term that clearly had one quantity in the note clearly has the other in the draft. */
 const tookPlaceOf: CrossTest = (said, wrote, otherSaid, otherWrote) =>
+  !wrote.counts &&
   [...said.near()].some(
     ([term, weight]) =>
-      !wrote.counts &&
       weight - weightOf(otherSaid, term) > CLEAR_LEAD &&
       weightOf(otherWrote, term) - weightOf(wrote, term) > CLEAR_LEAD,
   );
